@@ -1,0 +1,7 @@
+import common from './common.json';
+import storage from './storage.json';
+
+export default {
+    common,
+    storage
+};

@@ -1,0 +1,7 @@
+export * from './main';
+
+/** Returns the #RRGGBB `color` with an alpha channel. `opacity` is in the range 0 to 1. */
+export function applyOpacity(color, opacity) {
+    const alpha = Math.round(opacity * 255);
+    return color + alpha.toString(16).padStart(2, '0');
+}

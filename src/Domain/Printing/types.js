@@ -1,0 +1,33 @@
+/**
+ * @typedef {object} Raster One piece of paper as a 1-bit image.
+ * @property {number} width In dots; a multiple of 8.
+ * @property {number} height In rows.
+ * @property {Uint8Array} bytes Rows from the top. The high bit is the leftmost dot, and 1 is black.
+ *
+ * @typedef {object} Printer The paired printer.
+ * @property {string} name
+ * @property {'generic-58' | 'generic-80' | 'phomemo-203' | 'phomemo-300' | 'epson-tm-m30'} profileId
+ * @property {'ble' | 'wifi'} transport
+ * @property {string} address A BLE device identifier, or 'host:port'.
+ * @property {number} paperWidthMm
+ * @property {'card' | 'sleeve'} cutSize
+ * @property {number} cutterOffsetMm The distance from the print head to the blade.
+ *
+ * @typedef {object} CardContent
+ * @property {'card'} type
+ * @property {string} cardId
+ * @property {'whole' | 'art' | 'text'} part
+ * @property {string} [artworkId]
+ * @property {string} [printingId] Takes precedence over `artworkId`. Without either, the default artwork prints.
+ *
+ * @typedef {object} PhotoContent
+ * @property {'photo'} type
+ * @property {string} path Relative to the files directory.
+ * @property {{ x: number, y: number, width: number, height: number }} crop Fractions of the upright photo.
+ *
+ * @typedef {{ type: 'identity', face: import('Domain/Cards/types').Face, flapLabel: string | null }} IdentityContent
+ * @typedef {{ type: 'header', title: string, subtitle: string }} HeaderContent
+ * @typedef {{ type: 'test' }} TestContent
+ * @typedef {CardContent | PhotoContent | IdentityContent | HeaderContent | TestContent} PrintContent
+ */
+export {};

@@ -1,0 +1,39 @@
+import { createFakeAppState } from './fakes/createFakeAppState';
+import { createFakeFileSystem } from './fakes/createFakeFileSystem';
+import { createFakeKeyValueStorage } from './fakes/createFakeKeyValueStorage';
+import { createFakeOutputDevices } from './fakes/createFakeOutputDevices';
+import { createFakePermissions } from './fakes/createFakePermissions';
+import { createFakeSpeechRecognizer } from './fakes/createFakeSpeechRecognizer';
+import { createSeededRandom } from './fakes/createSeededRandom';
+import { createManagers } from 'App/createManagers';
+import { startManagers } from 'App/startManagers';
+import { createFileAdapter } from 'Platform/createFileAdapter';
+import { systemClock } from 'Platform/systemClock';
+
+/** The system clock, with timers that do not keep the Node process alive. Jest's fake timers control it. */
+const testClock = { ...systemClock, setTimeout: (callback, delayMs) => setTimeout(callback, delayMs).unref() };
+
+/**
+ * Starts the app's real managers on stand-in adapters. Pass the `fileSystem` and `keyValueStorage` of an earlier
+ * app to simulate a restart. Any other option replaces the adapter of that name.
+ */
+export async function createTestApp({
+    fileSystem = createFakeFileSystem(),
+    keyValueStorage = createFakeKeyValueStorage(),
+    ...adapterOverrides
+} = {}) {
+    const adapters = {
+        clock: testClock,
+        random: createSeededRandom(),
+        files: createFileAdapter(fileSystem),
+        keyValueStorage,
+        appState: createFakeAppState(),
+        permissions: createFakePermissions(),
+        speechRecognizer: createFakeSpeechRecognizer(),
+        ...createFakeOutputDevices(),
+        ...adapterOverrides
+    };
+    const managers = createManagers(adapters);
+    await startManagers(managers, adapters);
+    return { adapters, managers, fileSystem, keyValueStorage };
+}
