@@ -1,12 +1,12 @@
 import { createFakeAppState } from './fakes/createFakeAppState';
+import { createFakeBackHandler } from './fakes/createFakeBackHandler';
 import { createFakeFileSystem } from './fakes/createFakeFileSystem';
 import { createFakeKeyValueStorage } from './fakes/createFakeKeyValueStorage';
 import { createFakeOutputDevices } from './fakes/createFakeOutputDevices';
 import { createFakePermissions } from './fakes/createFakePermissions';
 import { createFakeSpeechRecognizer } from './fakes/createFakeSpeechRecognizer';
 import { createSeededRandom } from './fakes/createSeededRandom';
-import { createManagers } from 'App/createManagers';
-import { startManagers } from 'App/startManagers';
+import { startApp } from 'App/startApp';
 import { createFileAdapter } from 'Platform/createFileAdapter';
 import { systemClock } from 'Platform/systemClock';
 
@@ -28,12 +28,12 @@ export async function createTestApp({
         files: createFileAdapter(fileSystem),
         keyValueStorage,
         appState: createFakeAppState(),
+        backHandler: createFakeBackHandler(),
         permissions: createFakePermissions(),
         speechRecognizer: createFakeSpeechRecognizer(),
         ...createFakeOutputDevices(),
         ...adapterOverrides
     };
-    const managers = createManagers(adapters);
-    await startManagers(managers, adapters);
+    const { managers } = await startApp(adapters);
     return { adapters, managers, fileSystem, keyValueStorage };
 }

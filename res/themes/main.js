@@ -21,7 +21,10 @@ export const colors = {
     success: '#7BE8B0',
     warning: '#FFD66B',
     danger: '#FF8C9A',
-    favorite: '#FF7FAE'
+    favorite: '#FF7FAE',
+    successSurface: '#10303A',
+    warningSurface: '#33282A',
+    dangerSurface: '#3A1430'
 };
 
 /** Indexed by seat index. */
@@ -47,6 +50,6 @@ export const fonts = {
 
 export const radii = { button: 8, panel: 16, seat: 26, pill: 999 };
 
-export const sizes = { pagePadding: 24, touchTarget: 44, control: 50, maxTextWidth: 640 };
+export const sizes = { pagePadding: 24, touchTarget: 44, control: 50, maxTextWidth: 640, maxFontScale: 1.6 };
 
 export const durations = { fast: 150, normal: 220 };

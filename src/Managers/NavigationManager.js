@@ -17,21 +17,21 @@ export function createNavigationManager() {
         store.setState({ isTablet });
     }
 
-    /** Closes the top overlay, whose `openOverlay` promise resolves with `result`. */
-    function closeOverlay(result) {
+    /** Closes the overlay with `key`, whose `openOverlay` promise resolves with `result`. */
+    function closeOverlay(key, result) {
         const { overlays } = store.getState();
-        store.setState({ overlays: overlays.slice(0, -1) });
-        overlays[overlays.length - 1]?.resolve(result);
+        store.setState({ overlays: overlays.filter((overlay) => overlay.key !== key) });
+        overlays.find((overlay) => overlay.key === key)?.resolve(result);
     }
 
     function closeAllOverlays() {
-        while (store.getState().overlays.length > 0) closeOverlay();
+        store.getState().overlays.forEach(({ key }) => closeOverlay(key));
     }
 
-    /** Resolves with the overlay's result, or undefined when it is dismissed. Replaces a top overlay of that name. */
+    /** Resolves with the overlay's result, or undefined when it is dismissed. Replaces an overlay of that name. */
     function openOverlay(name, props = {}) {
-        const { overlays } = store.getState();
-        if (overlays[overlays.length - 1]?.name === name) closeOverlay();
+        const previousOverlay = store.getState().overlays.find((overlay) => overlay.name === name);
+        if (previousOverlay) closeOverlay(previousOverlay.key);
         return new Promise((resolve) => {
             const overlay = { key: nextOverlayKey++, name, props, resolve };
             store.setState((state) => ({ overlays: [...state.overlays, overlay] }));

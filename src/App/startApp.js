@@ -1,0 +1,23 @@
+import { createManagers } from './createManagers';
+import { DOWNLOAD_DIRECTORY, USER_DIRECTORY } from 'Constants/storage';
+
+async function createDirectories(files, userStorage) {
+    try {
+        await files.createDirectory(USER_DIRECTORY);
+        await files.createDirectory(DOWNLOAD_DIRECTORY, { isExcludedFromBackup: true });
+    } catch {
+        userStorage.reportProblem({ kind: 'saveFailed', name: USER_DIRECTORY });
+    }
+}
+
+/** Builds the managers and loads the player's data. Resolves with the value of AppContext. */
+export async function startApp(adapters) {
+    const managers = createManagers(adapters);
+    const { userStorage, settings } = managers;
+
+    await createDirectories(adapters.files, userStorage);
+    await settings.loadState();
+
+    adapters.appState.addEventListener('change', userStorage.flushDocuments);
+    return { adapters, managers };
+}

@@ -1,0 +1,20 @@
+import { View } from 'react-native';
+
+import styles from './style';
+import { Text } from '../Text';
+import { Touchable } from 'Interface/Primitives';
+
+export function Chip({ label, isSelected = false, ...touchableProps }) {
+    return (
+        <Touchable aria-selected={isSelected} style={styles.touchArea} {...touchableProps}>
+            <View style={[styles.chip, isSelected && styles.selectedChip]}>
+                <Text
+                    variant={isSelected ? 'captionStrong' : 'caption'}
+                    color={isSelected ? 'textOnAccent' : 'textPrimary'}
+                >
+                    {label}
+                </Text>
+            </View>
+        </Touchable>
+    );
+}

@@ -1,0 +1,2 @@
+export { Board } from './Pages/Board';
+export { Guide } from './Pages/Guide';

@@ -1,0 +1,3 @@
+export { AccentGradient } from './Primitives/AccentGradient';
+export { GlowBackground } from './Primitives/GlowBackground';
+export { Touchable } from './Primitives/Touchable';

@@ -1,0 +1,16 @@
+import { StyleSheet } from 'react-native';
+
+import { colors } from 'res/themes';
+
+export default StyleSheet.create({
+    layer: { flex: 1, backgroundColor: colors.background },
+    noticeArea: {
+        position: 'absolute',
+        left: 16,
+        right: 16,
+        alignItems: 'center',
+        paddingTop: 8,
+        pointerEvents: 'box-none'
+    },
+    notice: { width: '100%', maxWidth: 480 }
+});
