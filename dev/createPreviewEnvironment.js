@@ -1,0 +1,28 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+
+import { createBrowserFiles } from './standIns/createBrowserFiles';
+import { systemClock } from 'Platform/systemClock';
+import { createFakeAppState } from 'test/fakes/createFakeAppState';
+import { createFakeBackHandler } from 'test/fakes/createFakeBackHandler';
+import { createFakeOutputDevices } from 'test/fakes/createFakeOutputDevices';
+import { createFakePermissions } from 'test/fakes/createFakePermissions';
+import { createFakeSpeechRecognizer } from 'test/fakes/createFakeSpeechRecognizer';
+
+/** Returns the preview's `adapters`, and the stand-ins behind them that the developer panel and tests control. */
+export async function createPreviewEnvironment() {
+    const { fileSystem, files } = await createBrowserFiles();
+
+    const adapters = {
+        clock: systemClock,
+        random: Math.random,
+        files,
+        keyValueStorage: AsyncStorage,
+        appState: createFakeAppState(),
+        backHandler: createFakeBackHandler(),
+        permissions: createFakePermissions(),
+        speechRecognizer: createFakeSpeechRecognizer(),
+        ...createFakeOutputDevices()
+    };
+
+    return { adapters, fileSystem };
+}

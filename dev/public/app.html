@@ -1,0 +1,39 @@
+<!doctype html>
+<html lang="en">
+    <head>
+        <meta charset="utf-8" />
+        <meta name="viewport" content="width=device-width, initial-scale=1, maximum-scale=1" />
+        <title>Spellslip</title>
+        <link rel="icon" href="data:," />
+        <link rel="stylesheet" href="/fonts.css" />
+        <style>
+            html,
+            body,
+            #root {
+                display: flex;
+                width: 100%;
+                height: 100%;
+                margin: 0;
+                overflow: clip;
+                background: #06071f;
+                color-scheme: dark;
+                user-select: none;
+            }
+            * {
+                scrollbar-width: none;
+            }
+        </style>
+    </head>
+    <body>
+        <div id="root"></div>
+        <script src="/canvaskit/canvaskit.js"></script>
+        <script type="module">
+            // React Native Skia reads the global CanvasKit when its module is evaluated.
+            window.CanvasKit = await CanvasKitInit({ locateFile: (fileName) => `/canvaskit/${fileName}` });
+            await Promise.all([...document.fonts].map((font) => font.load()));
+            const script = document.createElement('script');
+            script.src = '/dev/index.bundle?platform=web&dev=true';
+            document.body.append(script);
+        </script>
+    </body>
+</html>

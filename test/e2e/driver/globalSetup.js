@@ -1,0 +1,6 @@
+import { providePreviewServer } from './providePreviewServer';
+
+export default async function setUpPreviewServer() {
+    globalThis.previewServer = await providePreviewServer();
+    process.env.PREVIEW_URL = globalThis.previewServer.url;
+}

@@ -1,0 +1,3 @@
+export default function tearDownPreviewServer() {
+    return globalThis.previewServer.closeServer();
+}

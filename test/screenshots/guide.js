@@ -1,0 +1,6 @@
+export default {
+    async launcher(app, captureScreenshot) {
+        await app.openPage('Guide');
+        await captureScreenshot();
+    }
+};
