@@ -1,0 +1,63 @@
+import { encodeRaster } from './encodeRaster';
+import { getPaperDotCount, PRINTER_PROFILES } from './profiles';
+import { PRINTER_PROTOCOLS } from './protocols';
+
+/** GS V 66 0 feeds the last row to the blade and cuts. */
+const FEED_AND_CUT = [0x1d, 0x56, 0x42, 0x00];
+const FEED_LINES = [0x1b, 0x64];
+const PHOMEMO_LINE_MM = 2;
+
+/** Some firmware ignores the high byte of a band's row count. */
+const MAX_BAND_ROW_COUNT = 255;
+/** Generic Bluetooth printers have a receive buffer of a few kilobytes. */
+const SMALL_BAND_ROW_COUNT = 24;
+
+function getBandLayout(printer) {
+    const hasSmallBuffer = printer.transport === 'ble' && PRINTER_PROFILES[printer.profileId].protocolId === 'generic';
+    return {
+        dotCount: getPaperDotCount(printer),
+        bandRowCount: hasSmallBuffer ? SMALL_BAND_ROW_COUNT : MAX_BAND_ROW_COUNT
+    };
+}
+
+function joinBytes(parts) {
+    const bytes = new Uint8Array(parts.reduce((length, part) => length + part.length, 0));
+    let offset = 0;
+    for (const part of parts) {
+        bytes.set(part, offset);
+        offset += part.length;
+    }
+    return bytes;
+}
+
+/** Returns the commands that cut a piece off or feed it past the tear bar. */
+function encodePieceEnd(printer) {
+    const { hasCutter, protocolId, tearFeedMm, dotsPerMm } = PRINTER_PROFILES[printer.profileId];
+    if (hasCutter) return FEED_AND_CUT;
+    if (protocolId === 'phomemo') return [...FEED_LINES, tearFeedMm / PHOMEMO_LINE_MM];
+
+    // Generic printers disagree on the unit of the feed commands, but not on the height of a blank row.
+    const layout = getBandLayout(printer);
+    const height = tearFeedMm * dotsPerMm;
+    const blankRaster = { width: layout.dotCount, height, bytes: new Uint8Array((layout.dotCount / 8) * height) };
+    return encodeRaster(blankRaster, layout);
+}
+
+/**
+ * Returns all bytes of one job: the initialization, each raster with its cut or feed, and the completion request.
+ *
+ * @param {import('./types').Raster[]} rasters
+ * @param {import('./types').Printer} printer
+ * @param {number} [jobNumber] Distinguishes this job's completion reply from that of the previous job.
+ * @returns {Uint8Array}
+ */
+export function encodePrintJob(rasters, printer, jobNumber = 0) {
+    const protocol = PRINTER_PROTOCOLS[PRINTER_PROFILES[printer.profileId].protocolId];
+    const layout = getBandLayout(printer);
+    const pieceEnd = encodePieceEnd(printer);
+    return joinBytes([
+        protocol.initialization,
+        ...rasters.flatMap((raster) => [encodeRaster(raster, layout), pieceEnd]),
+        protocol.createCompletionRequest(jobNumber).bytes
+    ]);
+}
