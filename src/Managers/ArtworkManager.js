@@ -1,0 +1,121 @@
+import { createStore } from 'zustand/vanilla';
+
+import {
+    DEFAULT_ARTWORK_PREFERENCES,
+    openArtworkPreferencesDocument,
+    openDealStatesDocument
+} from 'Data/User/artworks';
+import { dealArtwork, findPinnedArtwork, planArtwork } from 'Domain/Cards/artworkSelection';
+
+const PREFETCHED_TOKEN_COUNT = 100;
+
+function omitIds(ids, omittedIds) {
+    return ids.filter((id) => !omittedIds.includes(id));
+}
+
+/** Deals artworks, and holds the pinned, excluded and favorite ones. Favorites are ordered newest first. */
+export function createArtworkManager({ adapters, userStorage, settings, catalog, images }) {
+    const preferencesDocument = openArtworkPreferencesDocument(userStorage);
+    const dealStatesDocument = openDealStatesDocument(userStorage);
+    const store = createStore(() => DEFAULT_ARTWORK_PREFERENCES);
+    let dealStates = {};
+
+    async function loadState() {
+        const [preferences, storedDealStates] = await Promise.all([
+            preferencesDocument.loadData(),
+            dealStatesDocument.loadData()
+        ]);
+        store.setState(preferences ?? DEFAULT_ARTWORK_PREFERENCES);
+        dealStates = storedDealStates ?? {};
+    }
+
+    function getDealOptions() {
+        const { pinnedArtworkIds, excludedArtworkIds } = store.getState();
+        const { dealMode, isCrossoverAllowed } = settings.store.getState();
+        return { mode: dealMode, isCrossoverAllowed, pinnedArtworkIds, excludedArtworkIds, random: adapters.random };
+    }
+
+    function prefetchNextArtwork(card) {
+        const { artwork, dealState } = planArtwork(card.artworks, dealStates[card.id], getDealOptions());
+        if (dealState) dealStates[card.id] = dealState;
+        const { isLargeText } = settings.store.getState();
+        artwork?.images.forEach(({ normal, art }) => images.prefetchImage(isLargeText && art ? art : normal));
+    }
+
+    /** Deals the next artwork of `card`. Returns null when it has none. */
+    function selectArtwork(card) {
+        const { artwork, dealState } = dealArtwork(card.artworks, dealStates[card.id], getDealOptions());
+        if (dealState) {
+            dealStates[card.id] = dealState;
+            prefetchNextArtwork(card);
+            dealStatesDocument.saveData(dealStates);
+        }
+        return artwork;
+    }
+
+    async function prefetchMostMadeTokens() {
+        for (const { id } of catalog.store.getState().tokens.slice(0, PREFETCHED_TOKEN_COUNT)) {
+            // An unreadable card is skipped here and reported when the player requests it.
+            const card = await catalog.loadCard(id).catch(() => null);
+            if (card) prefetchNextArtwork(card);
+        }
+        await dealStatesDocument.saveData(dealStates);
+    }
+
+    function updatePreferences(changes) {
+        store.setState(changes);
+        return preferencesDocument.saveData(store.getState());
+    }
+
+    /** Excluding an artwork also unpins it. */
+    function toggleExclusion(card, artwork) {
+        const { excludedArtworkIds, pinnedArtworkIds } = store.getState();
+        const isExcluded = excludedArtworkIds.includes(artwork.id);
+        updatePreferences({
+            excludedArtworkIds: isExcluded
+                ? omitIds(excludedArtworkIds, [artwork.id])
+                : [...excludedArtworkIds, artwork.id],
+            pinnedArtworkIds: omitIds(pinnedArtworkIds, [artwork.id])
+        });
+        prefetchNextArtwork(card);
+    }
+
+    /** Pinning an artwork ends its exclusion and unpins the other artworks of `card`. */
+    function togglePin(card, artwork) {
+        const { excludedArtworkIds, pinnedArtworkIds } = store.getState();
+        const isPinned = findPinnedArtwork(card.artworks, pinnedArtworkIds)?.id === artwork.id;
+        const cardArtworkIds = card.artworks.map(({ id }) => id);
+        const otherPinnedIds = omitIds(pinnedArtworkIds, cardArtworkIds);
+        updatePreferences({
+            pinnedArtworkIds: isPinned ? otherPinnedIds : [artwork.id, ...otherPinnedIds],
+            excludedArtworkIds: omitIds(excludedArtworkIds, [artwork.id])
+        });
+        prefetchNextArtwork(card);
+    }
+
+    function setFavorite(card, artwork, isFavorite) {
+        const otherFavorites = store.getState().favorites.filter(({ artworkId }) => artworkId !== artwork.id);
+        const favorite = {
+            artworkId: artwork.id,
+            cardId: card.id,
+            cardName: card.name,
+            favoritedAt: adapters.clock.getTime()
+        };
+        return updatePreferences({ favorites: isFavorite ? [favorite, ...otherFavorites] : otherFavorites });
+    }
+
+    function removePreferences(artworkIds) {
+        const { pinnedArtworkIds, excludedArtworkIds, favorites } = store.getState();
+        return updatePreferences({
+            pinnedArtworkIds: omitIds(pinnedArtworkIds, artworkIds),
+            excludedArtworkIds: omitIds(excludedArtworkIds, artworkIds),
+            favorites: favorites.filter(({ artworkId }) => !artworkIds.includes(artworkId))
+        });
+    }
+
+    catalog.store.subscribe(({ status }, previousState) => {
+        if (previousState.status === 'missing' && status === 'ready') prefetchMostMadeTokens();
+    });
+
+    return { store, loadState, selectArtwork, toggleExclusion, togglePin, setFavorite, removePreferences };
+}
