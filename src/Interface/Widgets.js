@@ -1,0 +1,2 @@
+export { PrintProgress } from './Widgets/PrintProgress';
+export { QueuePill } from './Widgets/QueuePill';
