@@ -1,4 +1,5 @@
 import common from './common.json';
+import game from './game.json';
 import guide from './guide.json';
 import queue from './queue.json';
 import storage from './storage.json';
@@ -6,6 +7,7 @@ import tokens from './tokens.json';
 
 export default {
     common,
+    game,
     guide,
     queue,
     storage,
