@@ -4,6 +4,7 @@ export { ButtonRow } from './Components/ButtonRow';
 export { Chip } from './Components/Chip';
 export { Dialog } from './Components/Dialog';
 export { EmptyState } from './Components/EmptyState';
+export { FactRow } from './Components/FactRow';
 export { GlyphShape } from './Components/GlyphShape';
 export { Icon } from './Components/Icon';
 export { IconButton } from './Components/IconButton';

@@ -1,15 +1,21 @@
+import about from './about.json';
 import common from './common.json';
 import game from './game.json';
 import guide from './guide.json';
 import queue from './queue.json';
+import settings from './settings.json';
+import shopping from './shopping.json';
 import storage from './storage.json';
 import tokens from './tokens.json';
 
 export default {
+    about,
     common,
     game,
     guide,
     queue,
+    settings,
+    shopping,
     storage,
     tokens
 };
