@@ -1,12 +1,27 @@
 import * as fileSystem from '@dr.pogodin/react-native-fs';
+import Speech from '@mhpdev/react-native-speech';
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { AppRegistry, AppState, BackHandler } from 'react-native';
+import * as keepAwake from '@sayem314/react-native-keep-awake';
+import { AppRegistry, AppState, BackHandler, Linking, Platform } from 'react-native';
+import BootSplash from 'react-native-bootsplash';
+import HapticFeedback from 'react-native-haptic-feedback';
+import * as imagePicker from 'react-native-image-picker';
+import Permissions from 'react-native-permissions';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+import shareLibrary from 'react-native-share';
 
 import { App } from './App';
 import { name as appName } from './app.json';
+import { onDeviceSpeech } from './modules/on-device-speech';
 import { startApp } from 'App/startApp';
 import { createFileAdapter } from 'Platform/createFileAdapter';
+import { createHapticAdapter } from 'Platform/createHapticAdapter';
+import { createPermissionAdapter } from 'Platform/createPermissionAdapter';
+import { createPhotoPicker } from 'Platform/createPhotoPicker';
+import { createScreenAdapter } from 'Platform/createScreenAdapter';
+import { createShareAdapter } from 'Platform/createShareAdapter';
+import { createSpeechRecognizer } from 'Platform/createSpeechRecognizer';
+import { createSpeechSynthesizer } from 'Platform/createSpeechSynthesizer';
 import { systemClock } from 'Platform/systemClock';
 
 const startup = startApp({
@@ -14,6 +29,14 @@ const startup = startApp({
     random: Math.random,
     files: createFileAdapter(fileSystem),
     keyValueStorage: AsyncStorage,
+    speechRecognizer: createSpeechRecognizer(onDeviceSpeech, systemClock),
+    speechSynthesizer: createSpeechSynthesizer(Speech, Platform),
+    permissions: createPermissionAdapter(Permissions, Platform),
+    haptics: createHapticAdapter(HapticFeedback),
+    screen: createScreenAdapter(keepAwake, BootSplash),
+    photoPicker: createPhotoPicker(imagePicker),
+    share: createShareAdapter(shareLibrary),
+    linking: Linking,
     appState: AppState,
     backHandler: BackHandler
 });

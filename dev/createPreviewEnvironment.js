@@ -1,6 +1,11 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { Linking } from 'react-native';
 
 import { createBrowserFiles } from './standIns/createBrowserFiles';
+import { createBrowserImagePicker } from './standIns/createBrowserImagePicker';
+import { createBrowserShareLibrary } from './standIns/createBrowserShareLibrary';
+import { createPhotoPicker } from 'Platform/createPhotoPicker';
+import { createShareAdapter } from 'Platform/createShareAdapter';
 import { systemClock } from 'Platform/systemClock';
 import { createFakeAppState } from 'test/fakes/createFakeAppState';
 import { createFakeBackHandler } from 'test/fakes/createFakeBackHandler';
@@ -11,12 +16,16 @@ import { createFakeSpeechRecognizer } from 'test/fakes/createFakeSpeechRecognize
 /** Returns the preview's `adapters`, and the stand-ins behind them that the developer panel and tests control. */
 export async function createPreviewEnvironment() {
     const { fileSystem, files } = await createBrowserFiles();
+    const imagePicker = createBrowserImagePicker(fileSystem);
 
     const adapters = {
         clock: systemClock,
         random: Math.random,
         files,
         keyValueStorage: AsyncStorage,
+        photoPicker: createPhotoPicker(imagePicker),
+        share: createShareAdapter(createBrowserShareLibrary()),
+        linking: Linking,
         appState: createFakeAppState(),
         backHandler: createFakeBackHandler(),
         permissions: createFakePermissions(),
@@ -24,5 +33,5 @@ export async function createPreviewEnvironment() {
         ...createFakeOutputDevices()
     };
 
-    return { adapters, fileSystem };
+    return { adapters, fileSystem, imagePicker };
 }

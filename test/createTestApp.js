@@ -1,13 +1,17 @@
 import { createFakeAppState } from './fakes/createFakeAppState';
 import { createFakeBackHandler } from './fakes/createFakeBackHandler';
 import { createFakeFileSystem } from './fakes/createFakeFileSystem';
+import { createFakeImagePicker } from './fakes/createFakeImagePicker';
 import { createFakeKeyValueStorage } from './fakes/createFakeKeyValueStorage';
 import { createFakeOutputDevices } from './fakes/createFakeOutputDevices';
 import { createFakePermissions } from './fakes/createFakePermissions';
+import { createFakeShareLibrary } from './fakes/createFakeShareLibrary';
 import { createFakeSpeechRecognizer } from './fakes/createFakeSpeechRecognizer';
 import { createSeededRandom } from './fakes/createSeededRandom';
 import { startApp } from 'App/startApp';
 import { createFileAdapter } from 'Platform/createFileAdapter';
+import { createPhotoPicker } from 'Platform/createPhotoPicker';
+import { createShareAdapter } from 'Platform/createShareAdapter';
 import { systemClock } from 'Platform/systemClock';
 
 /** The system clock, with timers that do not keep the Node process alive. Jest's fake timers control it. */
@@ -22,11 +26,16 @@ export async function createTestApp({
     keyValueStorage = createFakeKeyValueStorage(),
     ...adapterOverrides
 } = {}) {
+    const imagePicker = createFakeImagePicker(fileSystem);
+    const shareLibrary = createFakeShareLibrary();
     const adapters = {
         clock: testClock,
         random: createSeededRandom(),
         files: createFileAdapter(fileSystem),
         keyValueStorage,
+        photoPicker: createPhotoPicker(imagePicker),
+        share: createShareAdapter(shareLibrary),
+        linking: { openURL: async () => {} },
         appState: createFakeAppState(),
         backHandler: createFakeBackHandler(),
         permissions: createFakePermissions(),
@@ -35,5 +44,5 @@ export async function createTestApp({
         ...adapterOverrides
     };
     const { managers } = await startApp(adapters);
-    return { adapters, managers, fileSystem, keyValueStorage };
+    return { adapters, managers, fileSystem, keyValueStorage, imagePicker, shareLibrary };
 }

@@ -1,4 +1,6 @@
 import { createUserStorage } from 'Data/createUserStorage';
+import { createDiceManager } from 'Managers/DiceManager';
+import { createGameManager } from 'Managers/GameManager';
 import { createNavigationManager } from 'Managers/NavigationManager';
 import { createNoticeManager } from 'Managers/NoticeManager';
 import { createSettingsManager } from 'Managers/SettingsManager';
@@ -17,6 +19,8 @@ export function createManagers(adapters) {
     const settings = createSettingsManager({ userStorage });
     const navigation = createNavigationManager();
     const wakeLock = createWakeLockManager({ adapters });
+    const game = createGameManager({ adapters, userStorage, settings, notices, navigation });
+    const dice = createDiceManager({ adapters, notices, navigation });
 
-    return { userStorage, notices, settings, navigation, wakeLock };
+    return { userStorage, notices, settings, navigation, wakeLock, game, dice };
 }

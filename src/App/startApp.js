@@ -13,10 +13,11 @@ async function createDirectories(files, userStorage) {
 /** Builds the managers and loads the player's data. Resolves with the value of AppContext. */
 export async function startApp(adapters) {
     const managers = createManagers(adapters);
-    const { userStorage, settings } = managers;
+    const { userStorage, settings, game } = managers;
 
     await createDirectories(adapters.files, userStorage);
     await settings.loadState();
+    await Promise.all([game].map((manager) => manager.loadState()));
 
     adapters.appState.addEventListener('change', userStorage.flushDocuments);
     return { adapters, managers };

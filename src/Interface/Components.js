@@ -3,6 +3,7 @@ export { Button } from './Components/Button';
 export { ButtonRow } from './Components/ButtonRow';
 export { Chip } from './Components/Chip';
 export { Dialog } from './Components/Dialog';
+export { DieShape } from './Components/DieShape';
 export { EmptyState } from './Components/EmptyState';
 export { FactRow } from './Components/FactRow';
 export { GlyphShape } from './Components/GlyphShape';

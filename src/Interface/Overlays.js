@@ -1,1 +1,2 @@
 export { Confirmation } from './Overlays/Confirmation';
+export { DiceResult } from './Overlays/DiceResult';

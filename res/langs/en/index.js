@@ -1,5 +1,6 @@
 import about from './about.json';
 import common from './common.json';
+import dice from './dice.json';
 import game from './game.json';
 import guide from './guide.json';
 import queue from './queue.json';
@@ -11,6 +12,7 @@ import tokens from './tokens.json';
 export default {
     about,
     common,
+    dice,
     game,
     guide,
     queue,
