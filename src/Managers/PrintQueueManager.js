@@ -14,24 +14,22 @@ export function createPrintQueueManager({ adapters, userStorage, settings, wakeL
     const store = createStore(() => transitions.EMPTY_QUEUE);
     const jobRunner = createJobRunner({ store, updateProgress, printer, prints, wakeLock, haptics });
 
-    /** Applies `transition` and stores the result through `save`, then deletes the photos of the jobs that are gone. */
-    async function applyTransition(transition, save) {
+    /** Applies `transition`, and deletes the photos of the jobs that it drops. Returns the new state. */
+    function applyTransition(transition) {
         const previousPhotoPaths = getPhotoPaths(store.getState());
         store.setState(transition);
-        const isSaved = await save(store.getState());
-        if (!isSaved || previousPhotoPaths.size === 0) return;
-
         const photoPaths = getPhotoPaths(store.getState());
         const unusedPaths = [...previousPhotoPaths].filter((path) => !photoPaths.has(path));
-        await Promise.allSettled(unusedPaths.map((path) => files.removePath(path)));
+        Promise.allSettled(unusedPaths.map((path) => files.removePath(path)));
+        return store.getState();
     }
 
     function updateProgress(transition) {
-        applyTransition(transition, queueStorage.saveProgress);
+        queueStorage.saveProgress(applyTransition(transition));
     }
 
     function editJobs(transition) {
-        applyTransition(transition, queueStorage.saveQueue);
+        queueStorage.saveQueue(applyTransition(transition));
         jobRunner.advanceQueue();
     }
 

@@ -44,27 +44,23 @@ export function openQueueStorage(userStorage) {
         return restoreQueue(jobs ?? [], progress ?? INITIAL_PROGRESS);
     }
 
-    function writeJobs({ jobs }) {
-        storedJobCount = jobs.length;
-        return jobsDocument.saveData(jobs);
-    }
-
     function writeProgress({ jobs, doneJobs, requestTotals, printedCount }) {
         const startedJobId = jobs.find((job) => job.status !== 'queued')?.id ?? null;
-        return progressDocument.saveData({ startedJobId, doneJobs, requestTotals, printedCount });
+        progressDocument.saveData({ startedJobId, doneJobs, requestTotals, printedCount });
     }
 
-    /** Saves `queue` after jobs were added, moved or removed. Resolves whether both files were written. */
-    async function saveQueue(queue) {
-        const results = await Promise.all([writeJobs(queue), writeProgress(queue)]);
-        return results.every(Boolean);
+    /** Saves `queue` after jobs were added, moved or removed. */
+    function saveQueue(queue) {
+        storedJobCount = queue.jobs.length;
+        jobsDocument.saveData(queue.jobs);
+        writeProgress(queue);
     }
 
     /** Saves `queue` after a job started, failed or completed. */
     function saveProgress(queue) {
         const staleJobCount = storedJobCount - queue.jobs.length;
-        const isJobListStale = staleJobCount >= MAX_STALE_JOB_COUNT || staleJobCount > queue.jobs.length;
-        return isJobListStale ? saveQueue(queue) : writeProgress(queue);
+        if (queue.jobs.length === 0 || staleJobCount >= MAX_STALE_JOB_COUNT) saveQueue(queue);
+        else writeProgress(queue);
     }
 
     return { loadQueue, saveQueue, saveProgress };
