@@ -13,6 +13,7 @@ export { IconTile } from './Components/IconTile';
 export { InputBox } from './Components/InputBox';
 export { ListPanel } from './Components/ListPanel';
 export { ListRow } from './Components/ListRow';
+export { ManaText } from './Components/ManaText';
 export { Page } from './Components/Page';
 export { Panel } from './Components/Panel';
 export { ProgressBar } from './Components/ProgressBar';

@@ -1,2 +1,3 @@
+export { PrintPreview } from './Widgets/PrintPreview';
 export { PrintProgress } from './Widgets/PrintProgress';
 export { QueuePill } from './Widgets/QueuePill';

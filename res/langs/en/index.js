@@ -3,6 +3,7 @@ import common from './common.json';
 import dice from './dice.json';
 import game from './game.json';
 import guide from './guide.json';
+import prints from './prints.json';
 import queue from './queue.json';
 import settings from './settings.json';
 import shopping from './shopping.json';
@@ -15,6 +16,7 @@ export default {
     dice,
     game,
     guide,
+    prints,
     queue,
     settings,
     shopping,
