@@ -2,6 +2,7 @@ import * as fileSystem from '@dr.pogodin/react-native-fs';
 import Speech from '@mhpdev/react-native-speech';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import * as keepAwake from '@sayem314/react-native-keep-awake';
+import { Skia } from '@shopify/react-native-skia';
 import { AppRegistry, AppState, BackHandler, Linking, Platform } from 'react-native';
 import BootSplash from 'react-native-bootsplash';
 import HapticFeedback from 'react-native-haptic-feedback';
@@ -15,6 +16,7 @@ import { name as appName } from './app.json';
 import { onDeviceSpeech } from './modules/on-device-speech';
 import { startApp } from 'App/startApp';
 import { createFileAdapter } from 'Platform/createFileAdapter';
+import { createGraphicsAdapter, createLinkedFontReader } from 'Platform/createGraphicsAdapter';
 import { createHapticAdapter } from 'Platform/createHapticAdapter';
 import { createPermissionAdapter } from 'Platform/createPermissionAdapter';
 import { createPhotoPicker } from 'Platform/createPhotoPicker';
@@ -37,6 +39,10 @@ const startup = startApp({
     photoPicker: createPhotoPicker(imagePicker),
     share: createShareAdapter(shareLibrary),
     linking: Linking,
+    graphics: createGraphicsAdapter({
+        loadSkia: async () => Skia,
+        readFontFile: createLinkedFontReader(fileSystem, Platform.OS)
+    }),
     appState: AppState,
     backHandler: BackHandler
 });

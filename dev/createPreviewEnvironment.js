@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { Linking } from 'react-native';
 
 import { createBrowserFiles } from './standIns/createBrowserFiles';
+import { createBrowserGraphics } from './standIns/createBrowserGraphics';
 import { createBrowserImagePicker } from './standIns/createBrowserImagePicker';
 import { createBrowserShareLibrary } from './standIns/createBrowserShareLibrary';
 import { createPhotoPicker } from 'Platform/createPhotoPicker';
@@ -26,6 +27,7 @@ export async function createPreviewEnvironment() {
         photoPicker: createPhotoPicker(imagePicker),
         share: createShareAdapter(createBrowserShareLibrary()),
         linking: Linking,
+        graphics: createBrowserGraphics(),
         appState: createFakeAppState(),
         backHandler: createFakeBackHandler(),
         permissions: createFakePermissions(),

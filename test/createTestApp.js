@@ -8,6 +8,7 @@ import { createFakePermissions } from './fakes/createFakePermissions';
 import { createFakeShareLibrary } from './fakes/createFakeShareLibrary';
 import { createFakeSpeechRecognizer } from './fakes/createFakeSpeechRecognizer';
 import { createSeededRandom } from './fakes/createSeededRandom';
+import { nodeGraphics } from './fakes/nodeGraphics';
 import { startApp } from 'App/startApp';
 import { createFileAdapter } from 'Platform/createFileAdapter';
 import { createPhotoPicker } from 'Platform/createPhotoPicker';
@@ -36,6 +37,7 @@ export async function createTestApp({
         photoPicker: createPhotoPicker(imagePicker),
         share: createShareAdapter(shareLibrary),
         linking: { openURL: async () => {} },
+        graphics: nodeGraphics,
         appState: createFakeAppState(),
         backHandler: createFakeBackHandler(),
         permissions: createFakePermissions(),

@@ -18,3 +18,7 @@
     font-family: 'VT323-Regular';
     src: url('/fonts/VT323-Regular.ttf');
 }
+@font-face {
+    font-family: 'Mana';
+    src: url('/fonts/Mana.ttf');
+}
