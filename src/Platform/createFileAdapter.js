@@ -1,3 +1,4 @@
+import { runCancellable } from 'Utils/cancellation';
 import { decodeUtf8, encodeUtf8 } from 'Utils/encoding';
 
 const DOWNLOAD_PROGRESS_INTERVAL_MS = 250;
@@ -48,21 +49,27 @@ export function createFileAdapter(fileSystem) {
             return entries.map((entry) => ({ name: entry.name, size: entry.size, isDirectory: entry.isDirectory() }));
         },
 
-        /** `completion` resolves with `{ statusCode, bytesWritten }` for any HTTP status. */
-        startDownload({ url, path, headers, onProgress }) {
-            const { jobId, promise } = fileSystem.downloadFile({
-                fromUrl: url,
-                toFile: resolvePath(path),
-                headers,
-                cacheable: false,
-                connectionTimeout: DOWNLOAD_TIMEOUT_MS,
-                readTimeout: DOWNLOAD_TIMEOUT_MS,
-                progressInterval: DOWNLOAD_PROGRESS_INTERVAL_MS,
-                // iOS reads the response status, which gates progress events, only when `begin` is set.
-                begin: () => onProgress(0),
-                progress: ({ bytesWritten }) => onProgress(bytesWritten)
+        /**
+         * Resolves `{ statusCode, bytesWritten }` for any HTTP status. Rejects at once when `signal` is aborted,
+         * because Android notices stopDownload only when the next bytes arrive.
+         */
+        downloadFile({ url, path, headers, signal, onProgress }) {
+            return runCancellable(signal, (resolve, reject) => {
+                const { jobId, promise } = fileSystem.downloadFile({
+                    fromUrl: url,
+                    toFile: resolvePath(path),
+                    headers,
+                    cacheable: false,
+                    connectionTimeout: DOWNLOAD_TIMEOUT_MS,
+                    readTimeout: DOWNLOAD_TIMEOUT_MS,
+                    progressInterval: DOWNLOAD_PROGRESS_INTERVAL_MS,
+                    progress: ({ bytesWritten }) => !signal.aborted && onProgress(bytesWritten),
+                    // When a transfer that could be resumed fails, iOS calls this and never settles `promise`.
+                    resumable: () => reject(new Error(`The download of ${url} was interrupted`))
+                });
+                promise.then(resolve, reject);
+                return () => fileSystem.stopDownload(jobId);
             });
-            return { completion: promise, cancelDownload: () => fileSystem.stopDownload(jobId) };
         }
     };
 }

@@ -1,4 +1,5 @@
 import about from './about.json';
+import catalog from './catalog.json';
 import common from './common.json';
 import dice from './dice.json';
 import game from './game.json';
@@ -12,6 +13,7 @@ import tokens from './tokens.json';
 
 export default {
     about,
+    catalog,
     common,
     dice,
     game,

@@ -50,5 +50,38 @@
  * @property {string[]} artists
  * @property {ImageSource | null} thumbnail
  * @property {boolean} isCustom
+ *
+ * @typedef {object} CardList Every card that is not a token, as parallel arrays in name order.
+ * @property {string[]} ids
+ * @property {string[]} names
+ * @property {string[]} searchNames The `normalizeText` form of each name.
+ * @property {string[]} typeLines Of the front face.
+ * @property {string[]} manaCosts Of the front face.
+ * @property {number[]} manaValues
+ * @property {string[]} setCodes Of the first printing.
+ * @property {number[]} releaseDateOrder Row indexes, from the newest first printing to the oldest.
+ * @property {number[]} manaValueOrder Row indexes, from the lowest mana value to the highest.
+ *
+ * @typedef {object} CardSet
+ * @property {string} code
+ * @property {string} name
+ * @property {string} type Scryfall's set_type.
+ * @property {string} releasedAt The date of its earliest printing.
+ * @property {boolean} isDigital
+ * @property {number} cardCount The number of distinct cards.
+ * @property {Record<string, number>} boosterCounts Distinct booster card names per rarity, and under 'basicLand'.
+ *
+ * @typedef {object} SetCard One printing in a set.
+ * @property {string} cardId
+ * @property {string} printingId
+ * @property {string} name
+ * @property {string} collectorNumber
+ * @property {string} rarity
+ * @property {ImageSource | null} thumbnail
+ * @property {boolean} isBasicLand
+ * @property {boolean} isInBooster Scryfall's flag. A set that flags no spell, or no basic land, has them all.
+ *
+ * @typedef {{ id: string, name: string, typeLine: string, thumbnail: ImageSource | null }} ModeCard
+ * @typedef {{ schemes: ModeCard[], planes: ModeCard[], phenomena: ModeCard[] }} ModeCards
  */
 export {};

@@ -1,0 +1,64 @@
+import { isDiskFullError } from 'Utils/fileErrors';
+
+const MEAN_IMAGE_BYTES = 100000;
+const MEAN_THUMBNAIL_BYTES = 14000;
+const WORKER_COUNT = 2;
+/** These concern one image. Any other failure would repeat for every image, so it stops the download. */
+const SKIPPED_ERROR_CODES = ['refused', 'unrecognized'];
+const NETWORK_ERROR_CODES = ['offline', 'timeout', 'rateLimited', 'serverError'];
+
+function getErrorCode(error) {
+    if ([...SKIPPED_ERROR_CODES, ...NETWORK_ERROR_CODES].includes(error.code)) return error.code;
+    return isDiskFullError(error) ? 'diskFull' : 'saveFailed';
+}
+
+/** Downloads every token's thumbnail and artworks, and reports to the image manager's `store`. */
+export function createTokenArtDownloader({ store, catalog, getCachedPath, requestImage }) {
+    let controller = null;
+
+    /** Resolves the token images that are not on the device, and an estimate of their total size. */
+    async function findMissingTokenArt() {
+        const selectMissing = (sources) => [...new Set(sources)].filter((source) => source && !getCachedPath(source));
+        const images = selectMissing(await catalog.loadTokenImages());
+        const thumbnails = selectMissing(catalog.store.getState().tokens.map(({ thumbnail }) => thumbnail));
+        return {
+            sources: [...thumbnails, ...images],
+            estimatedBytes: thumbnails.length * MEAN_THUMBNAIL_BYTES + images.length * MEAN_IMAGE_BYTES
+        };
+    }
+
+    function cancelTokenArtDownload() {
+        controller?.abort();
+        controller = null;
+        store.setState({ tokenArtProgress: null });
+    }
+
+    async function downloadTokenArt() {
+        if (controller) return;
+        controller = new AbortController();
+        const { signal } = controller;
+        const { sources } = await findMissingTokenArt();
+        const totalCount = sources.length;
+        let completedCount = 0;
+
+        function handleFailure(error) {
+            if (signal.aborted) return;
+            store.setState({ tokenArtError: getErrorCode(error) });
+            if (!SKIPPED_ERROR_CODES.includes(error.code)) cancelTokenArtDownload();
+        }
+
+        async function runWorker() {
+            while (sources.length > 0 && !signal.aborted) {
+                store.setState({ tokenArtProgress: { completedCount, totalCount } });
+                await requestImage(sources.shift(), signal).catch(handleFailure);
+                completedCount++;
+            }
+        }
+
+        store.setState({ tokenArtError: null });
+        await Promise.all(Array.from({ length: WORKER_COUNT }, runWorker));
+        if (!signal.aborted) cancelTokenArtDownload();
+    }
+
+    return { findMissingTokenArt, downloadTokenArt, cancelTokenArtDownload };
+}
