@@ -53,14 +53,20 @@ export function createSpeechRecognizer({ nativeModule, eventEmitter }, clock) {
         if (bestHypothesis) session.onPartialResult(bestHypothesis);
     }
 
+    /** A first task that fails is retried, because the system service can be busy or can have disconnected. */
+    function canRestartTask(error) {
+        if (session.isStopping) return false;
+        return error ? error.code === 'failed' && session.taskCount === 1 : session.taskCount < MAX_TASKS_PER_SESSION;
+    }
+
     function handleTaskEnd({ taskId, error }) {
         if (taskId !== session?.taskId) return;
         session.taskId = null;
         session.transcript.completeSegment();
 
-        if (error && session.transcript.getHypotheses().length === 0) rejectSession(error);
+        if (canRestartTask(error)) startTask();
+        else if (error && session.transcript.getHypotheses().length === 0) rejectSession(error);
         else if (session.isStopping) resolveSession();
-        else if (!error && session.taskCount < MAX_TASKS_PER_SESSION) startTask();
     }
 
     function finishTask() {
