@@ -1,0 +1,101 @@
+import { CAPTION_HEIGHT_DP, computeChipLayout, isNarrowSeat, SEAT_PADDING_DP } from './chipLayout';
+import { clamp, intersectsCircle } from '../geometry';
+import { listActiveStats } from 'Domain/Game/stats';
+
+/** The size of a tabular digit in the numeral font, as a fraction of the font size. */
+const DIGIT_WIDTH_EM = 0.53;
+const DIGIT_HEIGHT_EM = 0.7;
+
+const LIFE_HEIGHT_RATIO = 0.52;
+const TWO_DIGIT_LIFE_WIDTH_RATIO = 0.6;
+const SHRINK_FACTOR = 0.97;
+const MIN_FONT_SIZE = 12;
+const SIGN_SIZE_DP = 14;
+const DELTA_CHARACTER_COUNT = 3;
+const MIN_DELTA_FONT_SIZE = 24;
+
+function createTextBox(center, fontSize, characterCount) {
+    const width = fontSize * DIGIT_WIDTH_EM * characterCount;
+    return { x: center.x, y: center.y, width, height: fontSize * DIGIT_HEIGHT_EM, fontSize, characterCount };
+}
+
+/** The total is centered unless the chips, which end at `left`, displace it. It shrinks to clear `obstacles`. */
+function computeLifeBox({ width, height, scale }, life, left, obstacles) {
+    const characterCount = Math.max(2, String(life).length);
+    const right = width - SEAT_PADDING_DP * scale;
+    const maxDigitHeight = Math.min(height * LIFE_HEIGHT_RATIO, height - 2.6 * CAPTION_HEIGHT_DP * scale);
+
+    function fitBox(fontSize) {
+        const box = createTextBox({ x: width / 2, y: height / 2 }, fontSize, characterCount);
+        const shiftedBox = { ...box, x: Math.max(box.x, left + box.width / 2) };
+        const isObstructed = obstacles.some((obstacle) => intersectsCircle(shiftedBox, obstacle));
+        return isObstructed && fontSize > MIN_FONT_SIZE ? fitBox(fontSize * SHRINK_FACTOR) : shiftedBox;
+    }
+
+    return fitBox(
+        Math.min(
+            maxDigitHeight / DIGIT_HEIGHT_EM,
+            (width * TWO_DIGIT_LIFE_WIDTH_RATIO) / (2 * DIGIT_WIDTH_EM),
+            (right - left) / (characterCount * DIGIT_WIDTH_EM)
+        )
+    );
+}
+
+/** The running delta is beside the total where it fits, and otherwise above it. */
+function computeDeltaBox({ width, scale }, lifeBox) {
+    const left = lifeBox.x + lifeBox.width / 2 + 2;
+    const fittedFontSize = (width - left - 6) / (DELTA_CHARACTER_COUNT * DIGIT_WIDTH_EM);
+    const minFontSize = MIN_DELTA_FONT_SIZE * scale;
+    if (fittedFontSize < minFontSize) {
+        const center = { x: lifeBox.x, y: lifeBox.y - lifeBox.height / 2 - minFontSize * 0.65 };
+        return { ...createTextBox(center, minFontSize, DELTA_CHARACTER_COUNT), isAboveLife: true };
+    }
+    const fontSize = clamp(lifeBox.fontSize * 0.3, minFontSize, fittedFontSize);
+    const box = createTextBox(lifeBox, fontSize, DELTA_CHARACTER_COUNT);
+    return { ...box, x: left + box.width / 2, isAboveLife: false };
+}
+
+function computeSignBoxes({ height, scale }, lifeBox, dial) {
+    const size = SIGN_SIZE_DP * scale;
+    const margin = clamp((height - lifeBox.height) / 4, size, 1.5 * size);
+    const plusSign = { x: lifeBox.x, y: margin, width: size, height: size };
+    return {
+        plusSign: intersectsCircle(plusSign, dial) ? { ...plusSign, y: dial.y + dial.radius + size } : plusSign,
+        minusSign: { ...plusSign, y: height - margin }
+    };
+}
+
+function computeCaptionBox(seatLayout, lifeBox, chipsRight) {
+    const height = CAPTION_HEIGHT_DP * seatLayout.scale;
+    const margin = (SEAT_PADDING_DP * seatLayout.scale) / 2;
+    const y = seatLayout.height - margin - height / 2;
+    if (isNarrowSeat(seatLayout)) return { x: seatLayout.width / 2, y, width: seatLayout.width - 2 * margin, height };
+    const halfWidth = Math.min(lifeBox.x - chipsRight, seatLayout.width - margin - lifeBox.x);
+    return { x: lifeBox.x, y, width: 2 * halfWidth, height };
+}
+
+/** Returns the Box of every element of `seat`, in the local coordinates of `seatLayout`. */
+export function computeSeatContentLayout(seatLayout, seat) {
+    // Boxes are computed with the chips on the left, then mirrored.
+    const mirrorBox = (box) => (seatLayout.isMirrored ? { ...box, x: seatLayout.width - box.x } : box);
+    const dial = mirrorBox(seatLayout.dial);
+
+    const { seatNumber, chips, overflow } = computeChipLayout(seatLayout, listActiveStats(seat));
+    const lastChip = overflow ?? chips[chips.length - 1];
+    const chipsRight = lastChip ? lastChip.x + lastChip.width / 2 : 0;
+    const lifeLeft = chipsRight + (SEAT_PADDING_DP * seatLayout.scale) / 2;
+    const obstacles = [dial, { ...seatNumber, radius: seatNumber.width / 2 }];
+    const life = computeLifeBox(seatLayout, seat.life, lifeLeft, obstacles);
+    const { plusSign, minusSign } = computeSignBoxes(seatLayout, life, dial);
+
+    return {
+        seatNumber: mirrorBox(seatNumber),
+        chips: chips.map(mirrorBox),
+        overflow: overflow && mirrorBox(overflow),
+        life: mirrorBox(life),
+        delta: mirrorBox(computeDeltaBox(seatLayout, life)),
+        plusSign: mirrorBox(plusSign),
+        minusSign: mirrorBox(minusSign),
+        caption: mirrorBox(computeCaptionBox(seatLayout, life, chipsRight))
+    };
+}
