@@ -1,6 +1,6 @@
-import { encodeRaster } from './encodeRaster';
+import { BAND_HEADER_LENGTH, encodeRaster } from './encodeRaster';
 import { getPaperDotCount, PRINTER_PROFILES } from './profiles';
-import { PRINTER_PROTOCOLS } from './protocols';
+import { getProtocol } from './protocols';
 
 /** GS V 66 0 feeds the last row to the blade and cuts. */
 const FEED_AND_CUT = [0x1d, 0x56, 0x42, 0x00];
@@ -8,7 +8,7 @@ const FEED_LINES = [0x1b, 0x64];
 const PHOMEMO_LINE_MM = 2;
 
 /** Some firmware ignores the high byte of a band's row count. */
-const MAX_BAND_ROW_COUNT = 255;
+export const MAX_BAND_ROW_COUNT = 255;
 /** Generic Bluetooth printers have a receive buffer of a few kilobytes. */
 const SMALL_BAND_ROW_COUNT = 24;
 
@@ -52,7 +52,7 @@ function encodePieceEnd(printer) {
  * @returns {Uint8Array}
  */
 export function encodePrintJob(rasters, printer, jobNumber = 0) {
-    const protocol = PRINTER_PROTOCOLS[PRINTER_PROFILES[printer.profileId].protocolId];
+    const protocol = getProtocol(printer);
     const layout = getBandLayout(printer);
     const pieceEnd = encodePieceEnd(printer);
     return joinBytes([
@@ -60,4 +60,14 @@ export function encodePrintJob(rasters, printer, jobNumber = 0) {
         ...rasters.flatMap((raster) => [encodeRaster(raster, layout), pieceEnd]),
         protocol.createCompletionRequest(jobNumber).bytes
     ]);
+}
+
+/**
+ * Returns the bytes that recover from an interrupted job. The printer may still await the rest of a band, so zeros
+ * complete the largest possible band; outside a band they are ignored. The spoiled piece is then cut or fed out.
+ */
+export function encodeResynchronization(printer) {
+    const maxDotCount = Math.max(...PRINTER_PROFILES[printer.profileId].papers.map(({ dotCount }) => dotCount));
+    const padding = new Uint8Array((maxDotCount / 8) * getBandLayout(printer).bandRowCount + BAND_HEADER_LENGTH);
+    return joinBytes([padding, getProtocol(printer).initialization, encodePieceEnd(printer)]);
 }

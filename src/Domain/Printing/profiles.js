@@ -1,6 +1,6 @@
 /**
  * @typedef {object} PrinterProfile
- * @property {'generic' | 'phomemo' | 'epson'} protocolId A key of PRINTER_PROTOCOLS.
+ * @property {'generic' | 'phomemo' | 'epson'} protocolId Selects the commands in protocols.js.
  * @property {('ble' | 'wifi')[]} transports
  * @property {number} dotsPerMm
  * @property {{ widthMm: number, dotCount: number }[]} papers The rolls that fit. The first is the default.
@@ -86,4 +86,11 @@ export function createPrinter(fields) {
 /** Returns the number of dots in one row on the printer's roll. */
 export function getPaperDotCount({ profileId, paperWidthMm }) {
     return PRINTER_PROFILES[profileId].papers.find(({ widthMm }) => widthMm === paperWidthMm).dotCount;
+}
+
+/** Returns an upper bound of the time that the head takes to print and feed out pieces of `rowCounts` rows. */
+export function estimatePrintTimeMs({ profileId }, rowCounts) {
+    const { dotsPerMm, tearFeedMm, minSpeedMmPerSecond } = PRINTER_PROFILES[profileId];
+    const lengthMm = rowCounts.reduce((sum, rowCount) => sum + rowCount / dotsPerMm + tearFeedMm, 0);
+    return Math.ceil((lengthMm / minSpeedMmPerSecond) * 1000);
 }

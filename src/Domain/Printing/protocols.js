@@ -1,3 +1,6 @@
+import { PRINTER_PROFILES } from './profiles';
+import { createEscPosReplyParser, parsePhomemoReplies } from './replies';
+
 /**
  * @typedef {object} PrinterQuery
  * @property {number[]} bytes
@@ -8,11 +11,15 @@
  * @property {number[]} initialization
  * @property {PrinterQuery[]} statusQueries Sent one at a time. An open cover also reads as no paper, so it is first.
  * @property {PrinterQuery} sequentialQuery Answered only outside raster data, after all earlier bytes.
- * @property {(jobNumber: number) => { bytes: number[], reply: object }} createCompletionRequest
- *     The bytes that end a job, and the fields of the reply that confirms it.
+ * @property {(jobNumber: number) => { bytes: number[], replyKind: string, replyValue?: string }} createCompletionRequest
+ *     The bytes that end a job, and the reply that they cause.
+ * @property {(value: number | string) => boolean} isProofOfPrint Whether that reply shows that the job is on paper.
+ * @property {() => (bytes: Uint8Array) => import('./replies').PrinterReply[]} createReplyParser
  */
 
 const RESET = [0x1b, 0x40];
+/** GS a: the printer reports cover, error and paper changes unasked, even while its receive buffer is full. */
+const ENABLE_AUTOMATIC_STATUS = [0x1d, 0x61, 0x0e];
 
 function getOfflineCause(status) {
     if (status & 0x04) return 'coverOpen';
@@ -55,23 +62,28 @@ function createProcessIdRequest(jobNumber) {
     const idBytes = Array.from(processId, (digit) => digit.charCodeAt(0));
     return {
         bytes: [0x1d, 0x28, 0x48, 0x06, 0x00, 0x30, 0x30, ...idBytes],
-        reply: { kind: 'processId', value: processId }
+        replyKind: 'processId',
+        replyValue: processId
     };
 }
 
 /** @type {Record<string, PrinterProtocol>} */
-export const PRINTER_PROTOCOLS = {
+const PRINTER_PROTOCOLS = {
     generic: {
         initialization: RESET,
         statusQueries: REAL_TIME_QUERIES,
         sequentialQuery: PAPER_SENSOR_QUERY,
-        createCompletionRequest: () => ({ bytes: PAPER_SENSOR_QUERY.bytes, reply: { kind: 'paperSensor' } })
+        createCompletionRequest: () => PAPER_SENSOR_QUERY,
+        isProofOfPrint: (status) => PAPER_SENSOR_QUERY.getErrorCode(status) === null,
+        createReplyParser: createEscPosReplyParser
     },
     epson: {
-        initialization: RESET,
+        initialization: [...RESET, ...ENABLE_AUTOMATIC_STATUS],
         statusQueries: REAL_TIME_QUERIES,
         sequentialQuery: PAPER_SENSOR_QUERY,
-        createCompletionRequest: createProcessIdRequest
+        createCompletionRequest: createProcessIdRequest,
+        isProofOfPrint: () => true,
+        createReplyParser: createEscPosReplyParser
     },
     phomemo: {
         // 1F 11 02 sets the density. Other 1F 11 codes are not safe to try: one starts a firmware update.
@@ -82,6 +94,14 @@ export const PRINTER_PROTOCOLS = {
             createPhomemoQuery({ code: 0x13, replyKind: 'temperature', faultValue: 0xa9, errorCode: 'overheated' })
         ],
         sequentialQuery: PHOMEMO_PAPER_QUERY,
-        createCompletionRequest: () => ({ bytes: [], reply: { kind: 'finished' } })
+        createCompletionRequest: () => ({ bytes: [], replyKind: 'finished' }),
+        // A Phomemo accepts a job without paper.
+        isProofOfPrint: () => false,
+        createReplyParser: () => parsePhomemoReplies
     }
 };
+
+/** @returns {PrinterProtocol} */
+export function getProtocol({ profileId }) {
+    return PRINTER_PROTOCOLS[PRINTER_PROFILES[profileId].protocolId];
+}
