@@ -3,6 +3,7 @@ import Speech from '@mhpdev/react-native-speech';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import * as keepAwake from '@sayem314/react-native-keep-awake';
 import { Skia } from '@shopify/react-native-skia';
+import axios from 'axios';
 import { AppRegistry, AppState, BackHandler, Linking, Platform } from 'react-native';
 import BootSplash from 'react-native-bootsplash';
 import HapticFeedback from 'react-native-haptic-feedback';
@@ -18,6 +19,7 @@ import { startApp } from 'App/startApp';
 import { createFileAdapter } from 'Platform/createFileAdapter';
 import { createGraphicsAdapter, createLinkedFontReader } from 'Platform/createGraphicsAdapter';
 import { createHapticAdapter } from 'Platform/createHapticAdapter';
+import { createHttpAdapter } from 'Platform/createHttpAdapter';
 import { createPermissionAdapter } from 'Platform/createPermissionAdapter';
 import { createPhotoPicker } from 'Platform/createPhotoPicker';
 import { createScreenAdapter } from 'Platform/createScreenAdapter';
@@ -25,11 +27,16 @@ import { createShareAdapter } from 'Platform/createShareAdapter';
 import { createSpeechRecognizer } from 'Platform/createSpeechRecognizer';
 import { createSpeechSynthesizer } from 'Platform/createSpeechSynthesizer';
 import { systemClock } from 'Platform/systemClock';
+import { systemEventLoop } from 'Platform/systemEventLoop';
+
+const files = createFileAdapter(fileSystem);
 
 const startup = startApp({
     clock: systemClock,
     random: Math.random,
-    files: createFileAdapter(fileSystem),
+    eventLoop: systemEventLoop,
+    files,
+    http: createHttpAdapter(axios, { files, clock: systemClock }),
     keyValueStorage: AsyncStorage,
     speechRecognizer: createSpeechRecognizer(onDeviceSpeech, systemClock),
     speechSynthesizer: createSpeechSynthesizer(Speech, Platform),

@@ -1,10 +1,13 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { Linking } from 'react-native';
 
+import { browserEventLoop } from './standIns/browserEventLoop';
 import { createBrowserFiles } from './standIns/createBrowserFiles';
 import { createBrowserGraphics } from './standIns/createBrowserGraphics';
 import { createBrowserImagePicker } from './standIns/createBrowserImagePicker';
+import { createBrowserNetwork } from './standIns/createBrowserNetwork';
 import { createBrowserShareLibrary } from './standIns/createBrowserShareLibrary';
+import { createHttpAdapter } from 'Platform/createHttpAdapter';
 import { createPhotoPicker } from 'Platform/createPhotoPicker';
 import { createShareAdapter } from 'Platform/createShareAdapter';
 import { systemClock } from 'Platform/systemClock';
@@ -16,13 +19,16 @@ import { createFakeSpeechRecognizer } from 'test/fakes/createFakeSpeechRecognize
 
 /** Returns the preview's `adapters`, and the stand-ins behind them that the developer panel and tests control. */
 export async function createPreviewEnvironment() {
-    const { fileSystem, files } = await createBrowserFiles();
+    const network = createBrowserNetwork();
+    const { fileSystem, files } = await createBrowserFiles(network.fetchUrl);
     const imagePicker = createBrowserImagePicker(fileSystem);
 
     const adapters = {
         clock: systemClock,
         random: Math.random,
+        eventLoop: browserEventLoop,
         files,
+        http: createHttpAdapter(network.axios, { files, clock: systemClock }),
         keyValueStorage: AsyncStorage,
         photoPicker: createPhotoPicker(imagePicker),
         share: createShareAdapter(createBrowserShareLibrary()),
@@ -35,5 +41,5 @@ export async function createPreviewEnvironment() {
         ...createFakeOutputDevices()
     };
 
-    return { adapters, fileSystem, imagePicker };
+    return { adapters, network, fileSystem, imagePicker };
 }

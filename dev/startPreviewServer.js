@@ -4,6 +4,7 @@ import { once } from 'node:events';
 import path from 'node:path';
 
 import metroConfig from './metro.config';
+import { createCardRouter } from 'test/cardServer/createCardRouter';
 
 const CANVASKIT_DIRECTORY = path.dirname(require.resolve('canvaskit-wasm/bin/full/canvaskit.js'));
 
@@ -14,6 +15,7 @@ export async function startPreviewServer({ port }) {
         .use(express.static(path.join(__dirname, 'public')))
         .use('/fonts', express.static(path.join(__dirname, '../res/fonts')))
         .use('/canvaskit', express.static(CANVASKIT_DIRECTORY))
+        .use(createCardRouter())
         .use(metro.middleware)
         .listen(port, '127.0.0.1');
     await once(server, 'listening');

@@ -1,5 +1,7 @@
+import { createTestNetwork } from './cardServer/createTestNetwork';
 import { createFakeAppState } from './fakes/createFakeAppState';
 import { createFakeBackHandler } from './fakes/createFakeBackHandler';
+import { createFakeDownloader } from './fakes/createFakeDownloader';
 import { createFakeFileSystem } from './fakes/createFakeFileSystem';
 import { createFakeImagePicker } from './fakes/createFakeImagePicker';
 import { createFakeKeyValueStorage } from './fakes/createFakeKeyValueStorage';
@@ -8,9 +10,11 @@ import { createFakePermissions } from './fakes/createFakePermissions';
 import { createFakeShareLibrary } from './fakes/createFakeShareLibrary';
 import { createFakeSpeechRecognizer } from './fakes/createFakeSpeechRecognizer';
 import { createSeededRandom } from './fakes/createSeededRandom';
+import { nodeEventLoop } from './fakes/nodeEventLoop';
 import { nodeGraphics } from './fakes/nodeGraphics';
 import { startApp } from 'App/startApp';
 import { createFileAdapter } from 'Platform/createFileAdapter';
+import { createHttpAdapter } from 'Platform/createHttpAdapter';
 import { createPhotoPicker } from 'Platform/createPhotoPicker';
 import { createShareAdapter } from 'Platform/createShareAdapter';
 import { systemClock } from 'Platform/systemClock';
@@ -25,14 +29,20 @@ const testClock = { ...systemClock, setTimeout: (callback, delayMs) => setTimeou
 export async function createTestApp({
     fileSystem = createFakeFileSystem(),
     keyValueStorage = createFakeKeyValueStorage(),
+    network = createTestNetwork(),
+    clock = testClock,
     ...adapterOverrides
 } = {}) {
+    Object.assign(fileSystem, createFakeDownloader({ fileSystem, fetchUrl: network.fetchUrl }));
+    const files = createFileAdapter(fileSystem);
     const imagePicker = createFakeImagePicker(fileSystem);
     const shareLibrary = createFakeShareLibrary();
     const adapters = {
-        clock: testClock,
+        clock,
         random: createSeededRandom(),
-        files: createFileAdapter(fileSystem),
+        eventLoop: nodeEventLoop,
+        files,
+        http: createHttpAdapter(network.axios, { files, clock }),
         keyValueStorage,
         photoPicker: createPhotoPicker(imagePicker),
         share: createShareAdapter(shareLibrary),
@@ -46,5 +56,5 @@ export async function createTestApp({
         ...adapterOverrides
     };
     const { managers } = await startApp(adapters);
-    return { adapters, managers, fileSystem, keyValueStorage, imagePicker, shareLibrary };
+    return { adapters, managers, fileSystem, keyValueStorage, network, imagePicker, shareLibrary };
 }

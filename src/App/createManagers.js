@@ -1,6 +1,11 @@
 import { createUserStorage } from 'Data/createUserStorage';
+import { createArtworkManager } from 'Managers/ArtworkManager';
+import { createCardManager } from 'Managers/CardManager';
+import { createCatalogManager } from 'Managers/CatalogManager';
+import { createCustomTokenManager } from 'Managers/CustomTokenManager';
 import { createDiceManager } from 'Managers/DiceManager';
 import { createGameManager } from 'Managers/GameManager';
+import { createImageManager } from 'Managers/ImageManager';
 import { createNavigationManager } from 'Managers/NavigationManager';
 import { createNoticeManager } from 'Managers/NoticeManager';
 import { createSettingsManager } from 'Managers/SettingsManager';
@@ -21,6 +26,24 @@ export function createManagers(adapters) {
     const wakeLock = createWakeLockManager({ adapters });
     const game = createGameManager({ adapters, userStorage, settings, notices, navigation });
     const dice = createDiceManager({ adapters, notices, navigation });
+    const catalog = createCatalogManager({ adapters, notices, wakeLock });
+    const images = createImageManager({ adapters, catalog });
+    const customTokens = createCustomTokenManager({ userStorage });
+    const cards = createCardManager({ catalog, customTokens });
+    const artworks = createArtworkManager({ adapters, userStorage, settings, catalog, images });
 
-    return { userStorage, notices, settings, navigation, wakeLock, game, dice };
+    return {
+        userStorage,
+        notices,
+        settings,
+        navigation,
+        wakeLock,
+        game,
+        dice,
+        catalog,
+        images,
+        customTokens,
+        cards,
+        artworks
+    };
 }

@@ -13,12 +13,17 @@ async function createDirectories(files, userStorage) {
 /** Builds the managers and loads the player's data. Resolves with the value of AppContext. */
 export async function startApp(adapters) {
     const managers = createManagers(adapters);
-    const { userStorage, settings, game } = managers;
+    const { userStorage, settings, game, customTokens, artworks } = managers;
 
     await createDirectories(adapters.files, userStorage);
     await settings.loadState();
-    await Promise.all([game].map((manager) => manager.loadState()));
+    await Promise.all([game, customTokens, artworks].map((manager) => manager.loadState()));
 
     adapters.appState.addEventListener('change', userStorage.flushDocuments);
     return { adapters, managers };
+}
+
+/** Loads the card index and the image cache. It runs after the board has drawn, and does not reject. */
+export function loadDownloadedData({ catalog, images }) {
+    return Promise.all([catalog.loadState(), images.loadState()]);
 }

@@ -2,6 +2,7 @@ import { DarkTheme, NavigationContainer, StackActions, useNavigationContainerRef
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 
 import { useAdapters, useManagers } from 'App/AppContext';
+import { loadDownloadedData } from 'App/startApp';
 import * as Pages from 'Interface/Pages';
 import { colors } from 'res/themes';
 
@@ -13,16 +14,17 @@ const SCREEN_OPTIONS = { headerShown: false, fullScreenGestureEnabled: false };
 
 export function Navigator() {
     const { screen } = useAdapters();
-    const { navigation } = useManagers();
+    const managers = useManagers();
     const container = useNavigationContainerRef();
 
     function handleReady() {
-        navigation.attachRouter({
+        managers.navigation.attachRouter({
             openPage: (name, params) => container.navigate(name, params, { pop: true }),
             closePage: () => container.canGoBack() && container.goBack(),
             closeAllPages: () => container.canGoBack() && container.dispatch(StackActions.popToTop())
         });
         screen.hideLaunchScreen();
+        requestAnimationFrame(() => loadDownloadedData(managers));
     }
 
     return (
