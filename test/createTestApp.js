@@ -12,7 +12,7 @@ import { createFakeSpeechRecognizer } from './fakes/createFakeSpeechRecognizer';
 import { createSeededRandom } from './fakes/createSeededRandom';
 import { nodeEventLoop } from './fakes/nodeEventLoop';
 import { nodeGraphics } from './fakes/nodeGraphics';
-import { startApp } from 'App/startApp';
+import { loadDownloadedData, startApp } from 'App/startApp';
 import { createFileAdapter } from 'Platform/createFileAdapter';
 import { createHttpAdapter } from 'Platform/createHttpAdapter';
 import { createPhotoPicker } from 'Platform/createPhotoPicker';
@@ -56,5 +56,6 @@ export async function createTestApp({
         ...adapterOverrides
     };
     const { managers } = await startApp(adapters);
+    await loadDownloadedData(managers);
     return { adapters, managers, fileSystem, keyValueStorage, network, imagePicker, shareLibrary };
 }
