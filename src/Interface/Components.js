@@ -1,6 +1,7 @@
 export { Banner } from './Components/Banner';
 export { Button } from './Components/Button';
 export { ButtonRow } from './Components/ButtonRow';
+export { CardGrid } from './Components/CardGrid';
 export { Chip } from './Components/Chip';
 export { Dialog } from './Components/Dialog';
 export { DieShape } from './Components/DieShape';
@@ -13,6 +14,7 @@ export { IconTile } from './Components/IconTile';
 export { InputBox } from './Components/InputBox';
 export { ListPanel } from './Components/ListPanel';
 export { ListRow } from './Components/ListRow';
+export { LoadingState } from './Components/LoadingState';
 export { ManaText } from './Components/ManaText';
 export { Page } from './Components/Page';
 export { Panel } from './Components/Panel';

@@ -1,6 +1,8 @@
 export { About } from './Pages/About';
 export { Board } from './Pages/Board';
+export { CustomTokenEditor } from './Pages/CustomTokenEditor';
 export { Dice } from './Pages/Dice';
+export { FavoriteStory } from './Pages/FavoriteStory';
 export { Guide } from './Pages/Guide';
 export { LicenseText } from './Pages/LicenseText';
 export { Licenses } from './Pages/Licenses';

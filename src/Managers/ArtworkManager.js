@@ -55,8 +55,7 @@ export function createArtworkManager({ adapters, userStorage, settings, catalog,
 
     async function prefetchMostMadeTokens() {
         for (const { id } of catalog.store.getState().tokens.slice(0, PREFETCHED_TOKEN_COUNT)) {
-            // An unreadable card is skipped here and reported when the player requests it.
-            const card = await catalog.loadCard(id).catch(() => null);
+            const card = await catalog.loadCard(id);
             if (card) prefetchNextArtwork(card);
         }
         await dealStatesDocument.saveData(dealStates);
@@ -93,15 +92,19 @@ export function createArtworkManager({ adapters, userStorage, settings, catalog,
         prefetchNextArtwork(card);
     }
 
-    function setFavorite(card, artwork, isFavorite) {
-        const otherFavorites = store.getState().favorites.filter(({ artworkId }) => artworkId !== artwork.id);
-        const favorite = {
-            artworkId: artwork.id,
-            cardId: card.id,
-            cardName: card.name,
-            favoritedAt: adapters.clock.getTime()
-        };
-        return updatePreferences({ favorites: isFavorite ? [favorite, ...otherFavorites] : otherFavorites });
+    function listOtherFavorites(artwork) {
+        return store.getState().favorites.filter(({ artworkId }) => artworkId !== artwork.id);
+    }
+
+    /** An earlier `favoritedAt` restores a removed favorite at its position. */
+    function addFavorite(card, artwork, favoritedAt = adapters.clock.getTime()) {
+        const favorite = { artworkId: artwork.id, cardId: card.id, cardName: card.name, favoritedAt };
+        const favorites = [favorite, ...listOtherFavorites(artwork)];
+        updatePreferences({ favorites: favorites.sort((first, second) => second.favoritedAt - first.favoritedAt) });
+    }
+
+    function removeFavorite(artwork) {
+        updatePreferences({ favorites: listOtherFavorites(artwork) });
     }
 
     function removePreferences(artworkIds) {
@@ -117,5 +120,14 @@ export function createArtworkManager({ adapters, userStorage, settings, catalog,
         if (previousState.status === 'missing' && status === 'ready') prefetchMostMadeTokens();
     });
 
-    return { store, loadState, selectArtwork, toggleExclusion, togglePin, setFavorite, removePreferences };
+    return {
+        store,
+        loadState,
+        selectArtwork,
+        toggleExclusion,
+        togglePin,
+        addFavorite,
+        removeFavorite,
+        removePreferences
+    };
 }

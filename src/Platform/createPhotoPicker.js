@@ -1,3 +1,5 @@
+import { createCodedError } from 'Utils/errors';
+
 const MAX_PHOTO_SIDE_PX = 1280;
 
 const PICKER_OPTIONS = {
@@ -23,8 +25,8 @@ export function createPhotoPicker(imagePicker) {
     async function pickPhotos(maxCount) {
         const response = await imagePicker.launchImageLibrary({ ...PICKER_OPTIONS, selectionLimit: maxCount });
         if (response.errorCode) {
-            const error = new Error(`launchImageLibrary failed: ${response.errorMessage ?? response.errorCode}`);
-            throw Object.assign(error, { code: response.errorCode === 'permission' ? 'permissionDenied' : 'failed' });
+            const code = response.errorCode === 'permission' ? 'permissionDenied' : 'failed';
+            throw createCodedError(code, `launchImageLibrary failed: ${response.errorMessage ?? response.errorCode}`);
         }
         if (response.didCancel) return [];
 

@@ -2,6 +2,7 @@ import about from './about.json';
 import catalog from './catalog.json';
 import common from './common.json';
 import dice from './dice.json';
+import favorites from './favorites.json';
 import game from './game.json';
 import guide from './guide.json';
 import prints from './prints.json';
@@ -9,6 +10,7 @@ import queue from './queue.json';
 import settings from './settings.json';
 import shopping from './shopping.json';
 import storage from './storage.json';
+import tokenEditor from './tokenEditor.json';
 import tokens from './tokens.json';
 
 export default {
@@ -16,6 +18,7 @@ export default {
     catalog,
     common,
     dice,
+    favorites,
     game,
     guide,
     prints,
@@ -23,5 +26,6 @@ export default {
     settings,
     shopping,
     storage,
+    tokenEditor,
     tokens
 };

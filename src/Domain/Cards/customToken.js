@@ -13,25 +13,28 @@ import { getTokenKinds } from './tokenKinds';
  * @property {number} createdAt
  */
 
+const COST_OR_REMINDER_PATTERN = /\{.*?\}|\(.*?\)/g;
 const KEYWORD_PATTERN = /^[a-z]+( [a-z]+)?$/i;
 
 /** Returns the items of the lines that only list keywords, such as "Flying, first strike". */
 function listKeywords(text) {
     return text
+        .replace(COST_OR_REMINDER_PATTERN, '')
         .split('\n')
-        .map((line) => line.split(/,| and /).map((item) => item.trim().replace(/\.$/, '')))
+        .map((line) => line.split(/,? and |[,;]/).map((item) => item.trim().replace(/\.$/, '')))
         .filter((items) => items.every((item) => KEYWORD_PATTERN.test(item)))
         .flat();
 }
 
 function createFace({ name, typeLine, text, power, toughness, colors }) {
+    const hasStats = power !== '' || toughness !== '';
     return {
         name,
         manaCost: '',
         typeLine,
         text,
-        power: power || null,
-        toughness: toughness || null,
+        power: hasStats ? power : null,
+        toughness: hasStats ? toughness : null,
         loyalty: null,
         colors,
         keywords: listKeywords(text)
@@ -82,4 +85,9 @@ export function summarizeCustomToken(customToken) {
         thumbnail: customToken.photoPaths[0] ?? null,
         isCustom: true
     };
+}
+
+/** Returns the face's only color, 'multicolored' or 'colorless'. */
+export function getFrameColor({ colors }) {
+    return colors.length > 1 ? 'multicolored' : (colors[0] ?? 'colorless');
 }

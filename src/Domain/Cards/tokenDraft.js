@@ -16,12 +16,20 @@ export const EMPTY_TOKEN_DRAFT = {
     photoPaths: []
 };
 
+const MAX_STAT_LENGTH = 4;
 // Matches '', a number such as 3 or -1, a variable (*, X or ?) and a sum such as 1+*.
 const STAT_PATTERN = /^([+-]?\d{1,3}|[*X?]|\d[+-][*X]|[*X][+-]\d)?$/;
 
 /** Counts code points, so that an emoji outside the Basic Multilingual Plane is one character. */
 export function countCharacters(text) {
     return Array.from(text.trim()).length;
+}
+
+/** Returns an unvalidated `draft` with each text cut to its limit, so that its preview has a bounded size. */
+export function truncateDraft(draft) {
+    const maxLengths = { ...MAX_FIELD_LENGTHS, power: MAX_STAT_LENGTH, toughness: MAX_STAT_LENGTH };
+    const truncateField = ([name, maxLength]) => [name, Array.from(draft[name].trim()).slice(0, maxLength).join('')];
+    return { ...draft, ...Object.fromEntries(Object.entries(maxLengths).map(truncateField)) };
 }
 
 function createTextSchema(maxLength) {

@@ -1,0 +1,105 @@
+import ImagePlus from 'lucide-react-native/icons/image-plus';
+import X from 'lucide-react-native/icons/x';
+import { useState } from 'react';
+import { useController } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, Image, View } from 'react-native';
+
+import styles from './style';
+import { useAdapters, useManagers } from 'App/AppContext';
+import { MAX_PHOTO_COUNT } from 'Domain/Cards/tokenDraft';
+import { Banner, Icon, Text } from 'Interface/Components';
+import { Touchable } from 'Interface/Primitives';
+import { colors } from 'res/themes';
+
+function PhotoTile({ path, number, isSelected, onSelect, onRemove }) {
+    const { t } = useTranslation();
+    const { files } = useAdapters();
+    return (
+        <View>
+            <Touchable
+                aria-label={t('tokenEditor.photos.preview', { number })}
+                aria-selected={isSelected}
+                onPress={onSelect}
+                style={[styles.photoTile, isSelected && styles.selectedTile]}
+            >
+                <Image source={{ uri: files.getFileUri(path) }} style={styles.photo} />
+            </Touchable>
+            <Touchable
+                aria-label={t('tokenEditor.photos.remove', { number })}
+                onPress={onRemove}
+                style={styles.removeButton}
+            >
+                <View style={styles.removeBadge}>
+                    <Icon icon={X} size={16} color='textPrimary' />
+                </View>
+            </Touchable>
+        </View>
+    );
+}
+
+function AddPhotoTile({ isBusy, onPress }) {
+    const { t } = useTranslation();
+    return (
+        <Touchable
+            aria-label={t('tokenEditor.photos.add')}
+            isDisabled={isBusy}
+            onPress={onPress}
+            style={[styles.photoTile, styles.addTile]}
+        >
+            {isBusy ? <ActivityIndicator color={colors.link} /> : <Icon icon={ImagePlus} size={26} />}
+            <Text variant='caption' color='link' maxFontSizeMultiplier={1.2} isCentered>
+                {t('tokenEditor.photos.add')}
+            </Text>
+        </Touchable>
+    );
+}
+
+export function PhotoField({ control, selectedPath, onSelect }) {
+    const { t } = useTranslation();
+    const { permissions } = useAdapters();
+    const { tokenEditor } = useManagers();
+    const { field } = useController({ control, name: 'photoPaths' });
+    const [isPicking, setIsPicking] = useState(false);
+    const [errorCode, setErrorCode] = useState(null);
+    const paths = field.value;
+    const previewedPath = paths.includes(selectedPath) ? selectedPath : paths[0];
+    const settingsAction = { label: t('tokenEditor.photos.openSettings'), onPress: permissions.openSystemSettings };
+
+    async function addPhotos() {
+        setIsPicking(true);
+        const result = await tokenEditor.pickPhotos(MAX_PHOTO_COUNT - paths.length);
+        field.onChange([...paths, ...result.paths]);
+        onSelect(result.paths[0] ?? selectedPath);
+        setErrorCode(result.errorCode);
+        setIsPicking(false);
+    }
+
+    return (
+        <View style={styles.field}>
+            <Text variant='caption' color='textSecondary'>
+                {t('tokenEditor.fields.photos', { maxCount: MAX_PHOTO_COUNT })}
+            </Text>
+            {errorCode !== null && (
+                <Banner
+                    tone='warning'
+                    message={t(`tokenEditor.photoErrors.${errorCode}`, { maxCount: MAX_PHOTO_COUNT })}
+                    action={errorCode === 'permissionDenied' ? settingsAction : undefined}
+                />
+            )}
+            <View style={[styles.photoGrid, isPicking && styles.locked]}>
+                {paths.map((path, index) => (
+                    <PhotoTile
+                        key={path}
+                        path={path}
+                        number={index + 1}
+                        isSelected={path === previewedPath}
+                        onSelect={() => onSelect(path)}
+                        onRemove={() => field.onChange(paths.filter((otherPath) => otherPath !== path))}
+                    />
+                ))}
+                {paths.length < MAX_PHOTO_COUNT && <AddPhotoTile isBusy={isPicking} onPress={addPhotos} />}
+            </View>
+        </View>
+    );
+}
