@@ -14,13 +14,16 @@ export function createPrintQueueManager({ adapters, userStorage, settings, wakeL
     const store = createStore(() => transitions.EMPTY_QUEUE);
     const jobRunner = createJobRunner({ store, updateProgress, printer, prints, wakeLock, haptics });
 
+    function deletePhoto(path) {
+        files.removePath(path).catch(() => userStorage.reportProblem({ kind: 'saveFailed', name: path }));
+    }
+
     /** Applies `transition`, and deletes the photos of the jobs that it drops. Returns the new state. */
     function applyTransition(transition) {
         const previousPhotoPaths = getPhotoPaths(store.getState());
         store.setState(transition);
         const photoPaths = getPhotoPaths(store.getState());
-        const unusedPaths = [...previousPhotoPaths].filter((path) => !photoPaths.has(path));
-        Promise.allSettled(unusedPaths.map((path) => files.removePath(path)));
+        [...previousPhotoPaths].filter((path) => !photoPaths.has(path)).forEach(deletePhoto);
         return store.getState();
     }
 

@@ -1,66 +1,13 @@
 import { setImmediate as flushPromises } from 'node:timers/promises';
 
-import { createStore } from 'zustand/vanilla';
-
-import { createPrintQueueManager } from '../PrintQueueManager';
 import { MAX_DONE_JOB_COUNT } from 'Domain/Printing/Queue/transitions';
-import { createTestApp } from 'test/createTestApp';
+import { PAIRED_PRINTER, startScriptedQueue } from 'test/startScriptedQueue';
 
-const PAIRED_PRINTER = { name: 'Scripted printer' };
 const PHOTO_PATH = 'user/copy.jpg';
 const PHOTO_REQUEST = { title: 'Copy', content: { type: 'photo', path: PHOTO_PATH } };
 
-/** A printer manager whose `attempts` stay pending until the test settles them. */
-function createScriptedPrinter(pairedPrinter) {
-    const attempts = [];
-    return {
-        attempts,
-        store: createStore(() => ({ printer: pairedPrinter })),
-        prepareConnection: jest.fn(),
-        releaseConnection: jest.fn(),
-        printRasters: ([title], { onTransmitted }) =>
-            new Promise((resolve, reject) => attempts.push({ title, onTransmitted, resolve, reject }))
-    };
-}
-
-async function startQueue({ pairedPrinter = PAIRED_PRINTER, fileSystem } = {}) {
-    const app = await createTestApp({ fileSystem });
-    const printer = createScriptedPrinter(pairedPrinter);
-    const prints = {
-        renderContent: jest.fn(async ({ title }) => ({ rasters: [title], isTextFallback: false })),
-        prefetchContent: jest.fn(async () => ({ isTextFallback: false }))
-    };
-    const queue = createPrintQueueManager({ ...app.managers, adapters: app.adapters, printer, prints });
-    await queue.loadState();
-
-    return {
-        ...app,
-        ...queue,
-        printer,
-        prints,
-        getState: queue.store.getState,
-        getSentTitles: () => printer.attempts.map(({ title }) => title),
-        getRenderedTitles: () => prints.renderContent.mock.calls.map(([{ title }]) => title),
-        restartQueue: () => flushPromises().then(() => startQueue({ fileSystem: app.fileSystem })),
-        async enqueueTitles(titles, options) {
-            const requests = titles.map((title) => ({ title, content: { type: 'header', title } }));
-            return flushPromises(queue.enqueueJobs(requests, options));
-        },
-        async endTransmission() {
-            await flushPromises(printer.attempts.at(-1).onTransmitted());
-        },
-        async confirmPrints(count = 1) {
-            await flushPromises();
-            for (let index = 0; index < count; index++) await flushPromises(printer.attempts.at(-1).resolve());
-        },
-        async failPrint(code) {
-            await flushPromises(printer.attempts.at(-1).reject(Object.assign(new Error(code), { code })));
-        }
-    };
-}
-
 async function startPrinting(titles, options) {
-    const queue = await startQueue();
+    const queue = await startScriptedQueue();
     const requestId = await queue.enqueueTitles(titles, options);
     return { ...queue, requestId };
 }
@@ -97,7 +44,7 @@ describe('printing', () => {
     });
 
     it('keeps jobs queued without a printer', async () => {
-        const queue = await startQueue({ pairedPrinter: null });
+        const queue = await startScriptedQueue({ pairedPrinter: null });
 
         await queue.enqueueTitles(['A']);
 
@@ -105,7 +52,7 @@ describe('printing', () => {
     });
 
     it('starts when a printer is paired', async () => {
-        const queue = await startQueue({ pairedPrinter: null });
+        const queue = await startScriptedQueue({ pairedPrinter: null });
         await queue.enqueueTitles(['A']);
 
         queue.printer.store.setState({ printer: PAIRED_PRINTER });
@@ -168,7 +115,7 @@ describe('rendering', () => {
     });
 
     it('does not wait for the render of a cancelled job', async () => {
-        const queue = await startQueue();
+        const queue = await startScriptedQueue();
         queue.prints.renderContent.mockReturnValueOnce(new Promise(() => {}));
         const requestId = await queue.enqueueTitles(['A']);
         await queue.enqueueTitles(['B']);
@@ -180,12 +127,33 @@ describe('rendering', () => {
     });
 
     it('pauses when a job cannot be rendered', async () => {
-        const queue = await startQueue();
+        const queue = await startScriptedQueue();
         queue.prints.renderContent.mockRejectedValueOnce(new Error('Unknown card'));
 
         await queue.enqueueTitles(['A']);
 
         expect(queue.getState()).toMatchObject({ isPaused: true, errorCode: 'renderFailed' });
+    });
+});
+
+describe('prefetching', () => {
+    it('requests the image of each waiting job once', async () => {
+        const queue = await startPrinting(['A', 'B', 'C']);
+
+        await queue.endTransmission();
+        await queue.confirmPrints();
+        await queue.endTransmission();
+
+        expect(queue.prints.prefetchContent.mock.calls.map(([{ title }]) => title)).toEqual(['B', 'C']);
+    });
+
+    it('marks a waiting job whose image is unavailable', async () => {
+        const queue = await startScriptedQueue({ pairedPrinter: null });
+        queue.prints.prefetchContent.mockResolvedValueOnce({ isTextFallback: true });
+
+        await queue.enqueueTitles(['A', 'B']);
+
+        expect(queue.getState().jobs.map(({ isTextFallback }) => isTextFallback)).toEqual([true, false]);
     });
 });
 
@@ -222,7 +190,7 @@ describe('pausing', () => {
 
 describe('after a restart', () => {
     it('is paused and sends nothing', async () => {
-        const queue = await (await startPrinting(['A', 'B'])).restartQueue();
+        const queue = await (await startPrinting(['A', 'B'])).restartScriptedQueue();
         await flushPromises();
 
         expect(queue.getState()).toMatchObject({ isPaused: true, isRestored: true });
@@ -230,7 +198,7 @@ describe('after a restart', () => {
     });
 
     it('marks the interrupted job failed', async () => {
-        const queue = await (await startPrinting(['A', 'B'])).restartQueue();
+        const queue = await (await startPrinting(['A', 'B'])).restartScriptedQueue();
 
         expect(getStatuses(queue)).toEqual(['failed', 'queued']);
     });
@@ -239,14 +207,17 @@ describe('after a restart', () => {
         const queue = await startPrinting(['A']);
         await queue.confirmPrints();
 
-        expect((await queue.restartQueue()).getState()).toMatchObject({ isPaused: false, doneJobs: [{ title: 'A' }] });
+        expect((await queue.restartScriptedQueue()).getState()).toMatchObject({
+            isPaused: false,
+            doneJobs: [{ title: 'A' }]
+        });
     });
 
     it.each([1, 24, 25, 51, 180])('continues a batch of 360 after job %i', async (printedCount) => {
         const queue = await startPrinting(createTitles(360), { priority: 'batch' });
         await queue.confirmPrints(printedCount);
 
-        const { jobs } = (await queue.restartQueue()).getState();
+        const { jobs } = (await queue.restartScriptedQueue()).getState();
 
         expect(jobs.map(({ title }) => title)).toEqual(createTitles(360).slice(printedCount));
     });
@@ -254,7 +225,7 @@ describe('after a restart', () => {
 
 describe('photo jobs', () => {
     async function enqueuePhotos(count, options) {
-        const queue = await startQueue(options);
+        const queue = await startScriptedQueue(options);
         await queue.adapters.files.writeText(PHOTO_PATH, 'photo');
         queue.enqueueJobs(Array(count).fill(PHOTO_REQUEST));
         return { ...queue, hasPhoto: () => flushPromises().then(() => queue.adapters.files.hasPath(PHOTO_PATH)) };

@@ -74,13 +74,15 @@ export function resumeQueue(queue) {
     return { ...queue, ...RUNNING_STATE, jobs };
 }
 
+/** Records whether a queued job is expected to print as text. `startFirstJob` records the final value. */
 export function setTextFallback(queue, jobId, isTextFallback) {
     const job = queue.jobs.find(({ id }) => id === jobId);
-    return job && job.isTextFallback !== isTextFallback ? updateJob(queue, jobId, { isTextFallback }) : queue;
+    if (job?.status !== 'queued' || job.isTextFallback === isTextFallback) return queue;
+    return updateJob(queue, jobId, { isTextFallback });
 }
 
-export function startFirstJob(queue) {
-    return updateJob(queue, queue.jobs[0].id, { status: 'printing' });
+export function startFirstJob(queue, isTextFallback = false) {
+    return updateJob(queue, queue.jobs[0].id, { status: 'printing', isTextFallback });
 }
 
 export function failFirstJob(queue, errorCode) {

@@ -8,18 +8,18 @@ import { View } from 'react-native';
 import styles from './style';
 import { useManagers, useManagerState } from 'App/AppContext';
 import { Icon, Text } from 'Interface/Components';
-import { useQueueStatus } from 'Interface/hooks/useQueueStatus';
+import { QUEUE_STATUS_COLORS, useQueueStatus } from 'Interface/hooks/useQueueStatus';
 import { Touchable } from 'Interface/Primitives';
 
 const MAX_FONT_SCALE = 1.15;
 
 const STATUS_ICONS = {
-    idle: { icon: Printer, color: 'success' },
-    printing: { icon: Printer, color: 'highlight' },
-    pausing: { icon: Pause, color: 'warning' },
-    paused: { icon: Pause, color: 'warning' },
-    failed: { icon: TriangleAlert, color: 'danger' },
-    noPrinter: { icon: PrinterX, color: 'textSecondary' }
+    idle: Printer,
+    printing: Printer,
+    pausing: Pause,
+    paused: Pause,
+    failed: TriangleAlert,
+    noPrinter: PrinterX
 };
 
 /** Shows the queue's state and remaining count on the board, and opens the Queue page. */
@@ -38,7 +38,7 @@ export function QueuePill() {
             style={styles.touchArea}
         >
             <View style={[styles.pill, status === 'failed' && styles.failedPill]}>
-                <Icon size={16} {...STATUS_ICONS[status]} />
+                <Icon size={16} icon={STATUS_ICONS[status]} color={QUEUE_STATUS_COLORS[status]} />
                 <Text
                     variant='captionStrong'
                     numberOfLines={1}

@@ -117,6 +117,12 @@ describe('resumeQueue', () => {
     });
 });
 
+describe('setTextFallback', () => {
+    it('does not change a job that has started', () => {
+        expect(setTextFallback(printingQueue, 'booster-0', true)).toBe(printingQueue);
+    });
+});
+
 describe('completeFirstJob', () => {
     const longQueue = addRequest(addRequest(EMPTY_QUEUE, 'voice'), 'draft', { count: 360, priority: 'batch' });
 
@@ -153,7 +159,7 @@ describe('getRequestProgress', () => {
     });
 
     it('reports the text fallback of an earlier job', () => {
-        const queue = printJobs(setTextFallback(boosterQueue, 'booster-0', true), 3);
+        const queue = printJobs(completeFirstJob(startFirstJob(boosterQueue, true)), 2);
 
         expect(getRequestProgress(queue, 'booster').hasTextFallback).toBe(true);
     });
