@@ -8,7 +8,7 @@ function createToneCurve({ blackPoint, whitePoint, exponent }) {
 
 /** A table from luminance to printed tone for each dither strength. Exponents below 1 offset thermal dot gain. */
 export const TONE_CURVES = {
-    low: createToneCurve({ blackPoint: 24, whitePoint: 190, exponent: 0.68 }),
-    medium: createToneCurve({ blackPoint: 26, whitePoint: 205, exponent: 0.85 }),
-    high: createToneCurve({ blackPoint: 28, whitePoint: 220, exponent: 1.08 })
+    low: createToneCurve({ blackPoint: 29, whitePoint: 218, exponent: 0.64 }),
+    medium: createToneCurve({ blackPoint: 31, whitePoint: 235, exponent: 0.84 }),
+    high: createToneCurve({ blackPoint: 34, whitePoint: 252, exponent: 1.1 })
 };

@@ -39,8 +39,9 @@ export function layoutTestPrint({ scope, format, fontSet }) {
         : i18n.t('prints.test.rulerInstruction', { lengthMm: rulerLengthMm });
 
     const title = layoutTitle(fontSet, { name: i18n.t('prints.test.title'), manaCost: '{W}{U}{B}{R}{G}' }, width);
+    const ramp = createPicture({ image: drawGrayRamp(scope), width, height: RAMP_HEIGHT, hasExactTones: true });
     const scales = [
-        { height: RAMP_HEIGHT, shapes: [createPicture({ image: drawGrayRamp(scope), width, height: RAMP_HEIGHT })] },
+        { height: RAMP_HEIGHT, shapes: [ramp] },
         createRule(width, RULE_WIDTH),
         ...layoutRules(fontSet, i18n.t('prints.test.normalType'), width, 24),
         ...layoutRules(fontSet, i18n.t('prints.test.smallType'), width, 20),

@@ -17,9 +17,21 @@ export function createBox(fields) {
     return { type: 'box', x: 0, y: 0, radius: 0, strokeWidth: 0, ...fields };
 }
 
-/** `crop` is in fractions of `image`. `hasText` marks the picture of a whole card. */
+/**
+ * `crop` is in fractions of `image`. `hasText` marks the picture of a whole card, and `hasExactTones` one whose local
+ * contrast must not be adjusted.
+ */
 export function createPicture(fields) {
-    return { type: 'picture', x: 0, y: 0, crop: FULL_CROP, isRotated: false, hasText: false, ...fields };
+    return {
+        type: 'picture',
+        x: 0,
+        y: 0,
+        crop: FULL_CROP,
+        isRotated: false,
+        hasText: false,
+        hasExactTones: false,
+        ...fields
+    };
 }
 
 export function moveShapes(shapes, offsetX, offsetY) {
