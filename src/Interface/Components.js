@@ -2,6 +2,7 @@ export { Banner } from './Components/Banner';
 export { Button } from './Components/Button';
 export { ButtonRow } from './Components/ButtonRow';
 export { CardGrid } from './Components/CardGrid';
+export { CardPlaceholder } from './Components/CardPlaceholder';
 export { Chip } from './Components/Chip';
 export { Dialog } from './Components/Dialog';
 export { DieShape } from './Components/DieShape';

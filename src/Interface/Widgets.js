@@ -1,3 +1,7 @@
+export { CardDataGate } from './Widgets/CardDataGate';
+export { CardDataProgress } from './Widgets/CardDataProgress';
+export { CardDataSettings } from './Widgets/CardDataSettings';
+export { CardImage } from './Widgets/CardImage';
 export { PrintPreview } from './Widgets/PrintPreview';
 export { PrintProgress } from './Widgets/PrintProgress';
 export { QueuePill } from './Widgets/QueuePill';

@@ -4,28 +4,11 @@ import { createProgressReporter } from './Catalog/createProgressReporter';
 import { findCurrentGeneration, readManifest, removeStaleGenerations } from 'Data/Catalog/catalogGenerations';
 import { downloadCatalog, fetchBulkEntry } from 'Data/Catalog/downloadCatalog';
 import { openCatalog } from 'Data/Catalog/openCatalog';
-import { isDiskFullError } from 'Utils/fileErrors';
+import { getDownloadErrorCode } from 'Utils/downloadErrors';
 import { i18n } from 'Utils/i18n';
 
 /** After a longer update the player has probably returned to the board, so a notice reports the result. */
 const NOTICE_THRESHOLD_MS = 15000;
-
-const UPDATE_ERROR_CODES = [
-    'offline',
-    'timeout',
-    'rateLimited',
-    'serverError',
-    'refused',
-    'unrecognized',
-    'truncated',
-    'corrupt',
-    'diskFull'
-];
-
-function getUpdateErrorCode(error) {
-    if (UPDATE_ERROR_CODES.includes(error.code)) return error.code;
-    return isDiskFullError(error) ? 'diskFull' : 'saveFailed';
-}
 
 /** Owns the downloaded card data. Each `load` method waits for `loadState`, and resolves empty without data. */
 export function createCatalogManager({ adapters, notices, wakeLock }) {
@@ -36,7 +19,6 @@ export function createCatalogManager({ adapters, notices, wakeLock }) {
         tokens: [],
         cardCount: 0,
         skippedCount: 0,
-        storedBytes: 0,
         /** The time of Scryfall's export, in ISO 8601. */
         dataVersion: null,
         /** The time of the import, in milliseconds since the Unix epoch. */
@@ -45,7 +27,7 @@ export function createCatalogManager({ adapters, notices, wakeLock }) {
         isUpToDate: false,
         /** @type {import('./Catalog/createProgressReporter').UpdateProgress | null} */
         update: null,
-        /** One of UPDATE_ERROR_CODES, 'saveFailed', 'unreadable' (the stored data is damaged) or null. */
+        /** A result of getDownloadErrorCode, 'unreadable' (the stored data is damaged) or null. */
         updateError: null
     }));
     let catalog = null;
@@ -56,9 +38,9 @@ export function createCatalogManager({ adapters, notices, wakeLock }) {
     function activateCatalog(openedCatalog) {
         catalog = openedCatalog;
         isCatalogDamaged = false;
-        const { cardCount, skippedCount, storedBytes, dataVersion, updatedAt } = catalog.manifest;
+        const { cardCount, skippedCount, dataVersion, updatedAt } = catalog.manifest;
         const { tokens } = catalog;
-        store.setState({ status: 'ready', tokens, cardCount, skippedCount, storedBytes, dataVersion, updatedAt });
+        store.setState({ status: 'ready', tokens, cardCount, skippedCount, dataVersion, updatedAt });
     }
 
     async function openStoredCatalog() {
@@ -113,7 +95,10 @@ export function createCatalogManager({ adapters, notices, wakeLock }) {
         wakeLock.setWakeLock('catalog', true);
         const result = await replaceCatalog(signal).then(
             () => ({ isUpToDate: true, updateError: null }),
-            (error) => ({ isUpToDate: false, updateError: signal.aborted ? null : getUpdateErrorCode(error) })
+            async (error) => ({
+                isUpToDate: false,
+                updateError: signal.aborted ? null : await getDownloadErrorCode(error, files)
+            })
         );
         await removeStaleGenerations(files);
         wakeLock.setWakeLock('catalog', false);

@@ -87,6 +87,7 @@ export function createImageManager({ adapters, catalog }) {
 
     const tokenArtDownloader = createTokenArtDownloader({
         store,
+        files,
         catalog,
         getCachedPath,
         requestImage: (source, signal) => requestImage(source, limitPrefetch, signal)

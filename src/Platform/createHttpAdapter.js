@@ -1,7 +1,7 @@
 import { version } from '../../package.json';
 import { runCancellable, throwIfCancelled } from 'Utils/cancellation';
+import { isDiskFullError, NETWORK_ERROR_CODES } from 'Utils/downloadErrors';
 import { createCodedError } from 'Utils/errors';
-import { isDiskFullError } from 'Utils/fileErrors';
 
 const SCRYFALL_URL_PATTERN = /^https:\/\/([a-z0-9-]+\.)*scryfall\.(com|io)\//;
 const HEADERS = { 'User-Agent': `Spellslip/${version}`, Accept: '*/*' };
@@ -9,7 +9,6 @@ const REQUEST_TIMEOUT_MS = 20000;
 const DEFAULT_RETRY_LIMIT = 3;
 const FIRST_RETRY_DELAY_MS = 500;
 const RATE_LIMIT_DELAY_MS = 30000;
-const RETRYABLE_CODES = ['offline', 'timeout', 'serverError', 'rateLimited'];
 
 function getStatusErrorCode(status) {
     if (status === 429) return 'rateLimited';
@@ -26,7 +25,7 @@ function getTransportErrorCode(error) {
 
 /**
  * The app's only access to the internet. Requests go to Scryfall alone, and are retried with exponential backoff.
- * After a 429, no request starts for 30 s. Failures have one of RETRYABLE_CODES, 'refused', 'unrecognized' (another
+ * After a 429, no request starts for 30 s. Failures have one of NETWORK_ERROR_CODES, 'refused', 'unrecognized' (another
  * host), 'diskFull' or 'cancelled'.
  *
  * Every method takes the options `signal`, `retryLimit` and `onRetry(errorCode)`, which precedes each wait.
@@ -62,7 +61,7 @@ export function createHttpAdapter(axios, { files, clock }) {
             try {
                 return await attemptRequest(url, sendRequest, options);
             } catch (error) {
-                if (retryCount === retryLimit || !RETRYABLE_CODES.includes(error.code)) throw error;
+                if (retryCount === retryLimit || !NETWORK_ERROR_CODES.includes(error.code)) throw error;
                 onRetry?.(error.code);
                 await waitForDelay(FIRST_RETRY_DELAY_MS * 2 ** retryCount, signal);
             }

@@ -57,8 +57,7 @@ export async function downloadCatalog(adapters, bulkEntry, { signal, onProgress 
     const counts = await importBulkFile(adapters, options);
     await files.removePath(options.bulkPath);
 
-    const storedBytes = (await files.listDirectory(directory)).reduce((sum, { size }) => sum + size, 0);
-    const manifest = { ...counts, storedBytes, dataVersion: bulkEntry.dataVersion, updatedAt: clock.getTime() };
+    const manifest = { ...counts, dataVersion: bulkEntry.dataVersion, updatedAt: clock.getTime() };
     const catalog = await openCatalog(files, directory, manifest);
     throwIfCancelled(signal);
     await commitGeneration(files, directory, manifest);

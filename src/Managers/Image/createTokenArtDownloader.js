@@ -1,19 +1,11 @@
-import { isDiskFullError } from 'Utils/fileErrors';
+import { getDownloadErrorCode, REPLY_ERROR_CODES } from 'Utils/downloadErrors';
 
 const MEAN_IMAGE_BYTES = 100000;
 const MEAN_THUMBNAIL_BYTES = 14000;
 const WORKER_COUNT = 2;
-/** These concern one image. Any other failure would repeat for every image, so it stops the download. */
-const SKIPPED_ERROR_CODES = ['refused', 'unrecognized'];
-const NETWORK_ERROR_CODES = ['offline', 'timeout', 'rateLimited', 'serverError'];
-
-function getErrorCode(error) {
-    if ([...SKIPPED_ERROR_CODES, ...NETWORK_ERROR_CODES].includes(error.code)) return error.code;
-    return isDiskFullError(error) ? 'diskFull' : 'saveFailed';
-}
 
 /** Downloads every token's thumbnail and artworks, and reports to the image manager's `store`. */
-export function createTokenArtDownloader({ store, catalog, getCachedPath, requestImage }) {
+export function createTokenArtDownloader({ store, files, catalog, getCachedPath, requestImage }) {
     let controller = null;
 
     /** Resolves the token images that are not on the device, and an estimate of their total size. */
@@ -41,10 +33,11 @@ export function createTokenArtDownloader({ store, catalog, getCachedPath, reques
         const totalCount = sources.length;
         let completedCount = 0;
 
-        function handleFailure(error) {
+        async function handleFailure(error) {
+            const tokenArtError = await getDownloadErrorCode(error, files);
             if (signal.aborted) return;
-            store.setState({ tokenArtError: getErrorCode(error) });
-            if (!SKIPPED_ERROR_CODES.includes(error.code)) cancelTokenArtDownload();
+            store.setState({ tokenArtError });
+            if (!REPLY_ERROR_CODES.includes(error.code)) cancelTokenArtDownload();
         }
 
         async function runWorker() {
@@ -60,5 +53,9 @@ export function createTokenArtDownloader({ store, catalog, getCachedPath, reques
         if (!signal.aborted) cancelTokenArtDownload();
     }
 
-    return { findMissingTokenArt, downloadTokenArt, cancelTokenArtDownload };
+    return {
+        estimateMissingTokenArtBytes: async () => (await findMissingTokenArt()).estimatedBytes,
+        downloadTokenArt,
+        cancelTokenArtDownload
+    };
 }
