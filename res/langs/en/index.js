@@ -12,6 +12,7 @@ import shopping from './shopping.json';
 import storage from './storage.json';
 import tokenEditor from './tokenEditor.json';
 import tokens from './tokens.json';
+import voice from './voice.json';
 
 export default {
     about,
@@ -27,5 +28,6 @@ export default {
     shopping,
     storage,
     tokenEditor,
-    tokens
+    tokens,
+    voice
 };

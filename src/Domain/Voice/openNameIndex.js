@@ -1,13 +1,13 @@
-import { ROW_FLAGS } from './buildNameIndex';
-import { removeSpaces } from './spokenText';
-import { getTrigrams } from './trigrams';
+import { removeSpaces } from './Grammar/spokenText';
+import { MAX_POPULARITY, ROW_FLAGS } from './Search/buildPhraseIndex';
+import { getTrigrams } from './Search/trigrams';
 
 /**
  * @typedef {object} TermFields
  * @property {number} popularity From 0 to 1.
  * @property {{ id: string, isToken: boolean, isAlias: boolean, isSuggestionOnly: boolean }[]} entries Best first.
  *
- * @typedef {import('./spokenText').Phrase & TermFields} Term A spoken name and everything that it names.
+ * @typedef {import('./Search/phrase').Phrase & TermFields} Term A spoken name and everything that it names.
  */
 
 const POPULARITY_WEIGHT = 0.002;
@@ -31,7 +31,7 @@ function createRanking(limit) {
     return { rowIndexes, addRow };
 }
 
-/** Opens the result of buildNameIndex. Every search returns Terms. */
+/** Opens the result of buildNameIndex or buildPhraseIndex. Every search returns Terms. */
 export function openNameIndex({ ids, texts, phonemes, popularities, flags, trigramCounts, trigrams, postingLists }) {
     const rowCount = ids.length;
     const postingListByTrigram = new Map(trigrams.map((trigram, index) => [trigram, postingLists[index]]));
@@ -66,7 +66,7 @@ export function openNameIndex({ ids, texts, phonemes, popularities, flags, trigr
             text: texts[firstRowIndex],
             key: getKey(firstRowIndex),
             phonemes: phonemes[firstRowIndex],
-            popularity: popularities[firstRowIndex] / 100,
+            popularity: popularities[firstRowIndex] / MAX_POPULARITY,
             entries
         };
     }

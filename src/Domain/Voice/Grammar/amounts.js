@@ -1,0 +1,81 @@
+import { findNumberRun, parseNumber, replaceHomophone } from './numberWords';
+
+/**
+ * @typedef {object} Amount One interpretation of the numbers in a request.
+ * @property {number | null} quantity
+ * @property {string | null} stats Power and toughness, such as '2/2'.
+ * @property {string[]} words The rest of the request.
+ */
+
+const MAX_STATS_DIGIT_COUNT = 4;
+const NUMBER = '(?:\\d+|zero|one|two|three|four|five|six|seven|eight|nine|ten)';
+const NUMBER_FORMAT_RULES = [
+    [/\btutus?\b/, 'two two'],
+    [/^(?:couple|pair)(?: of)? /, 'two '],
+    [/^half (?:a )?dozen /, 'six '],
+    [/\bhundred and /, 'hundred '],
+    [new RegExp(`\\b(${NUMBER}) (?:x|by|slash|over) (?=${NUMBER}\\b(?! ${NUMBER}\\b))`), '$1 '],
+    [new RegExp(`^(.+) (?:x|times) (${NUMBER})$`), '$2 $1'],
+    [/^(\S+) (?:x|more|copies of|copy of) /, '$1 ']
+];
+
+/** Joined digits, such as "22" or "1010", are split only into a power and toughness in the Set `knownStats`. */
+function splitStats(digits, knownStats) {
+    if (digits.length > MAX_STATS_DIGIT_COUNT) return null;
+    const splits = [1, 2].map((length) => `${digits.slice(0, length)}/${digits.slice(length)}`);
+    return splits.find((stats) => knownStats.has(stats)) ?? null;
+}
+
+function parseStats(numberWords, knownStats) {
+    if (numberWords.length === 1) return splitStats(numberWords[0], knownStats);
+    if (numberWords.length !== 2) return null;
+    const compoundValue = parseNumber(numberWords);
+    if (compoundValue !== null) return splitStats(String(compoundValue), knownStats);
+    return numberWords.map((word) => parseNumber([word])).join('/');
+}
+
+/** Recognizers write "three two two" as "322" or "32/2". A round hundred is a quantity, never 0/0. */
+function parseJoinedQuantityAndStats(numberWords, knownStats) {
+    const [, quantity, digits] = /^([2-9])(?!00)(\d\d)$/.exec(numberWords.join('')) ?? [];
+    const stats = digits && splitStats(digits, knownStats);
+    return stats ? [{ quantity: Number(quantity), stats }] : [];
+}
+
+/** Returns every division of `numberWords` into a quantity and stats, with stats alone first. */
+function listDivisions(numberWords, knownStats) {
+    const divisions = [];
+    for (let length = 0; length <= numberWords.length; length++) {
+        const quantity = parseNumber(numberWords.slice(0, length));
+        const stats = parseStats(numberWords.slice(length), knownStats);
+        const usesEveryWord = (length === 0 || quantity !== null) && (length === numberWords.length || stats !== null);
+        if (usesEveryWord) divisions.push({ quantity, stats });
+    }
+    return [...divisions, ...parseJoinedQuantityAndStats(numberWords, knownStats)];
+}
+
+/** Reads stats that follow other words, as in "black 2/2 zombie" and "zombie 2/2". */
+function addInnerStats(amount, knownStats) {
+    const { words } = amount;
+    const run = amount.stats === null && findNumberRun(words);
+    const stats = run && parseStats(words.slice(run.start, run.end), knownStats);
+    return stats ? { ...amount, stats, words: [...words.slice(0, run.start), ...words.slice(run.end)] } : amount;
+}
+
+/**
+ * Returns the Amounts that a Phrasing can mean, most likely first. "11 soldier" is a 1/1 and "11 soldiers" is eleven.
+ *
+ * @returns {Amount[]}
+ */
+export function listAmounts({ text, hasPluralSuffix }, knownStats) {
+    const words = NUMBER_FORMAT_RULES.reduce((result, rule) => result.replace(...rule), text).split(' ');
+    const numberWords = words.map(replaceHomophone);
+    const run = findNumberRun(numberWords);
+    if (run?.start !== 0) return [addInnerStats({ quantity: null, stats: null, words }, knownStats)];
+
+    const otherWords = words.slice(run.end);
+    const amounts = listDivisions(numberWords.slice(0, run.end), knownStats).map((division) =>
+        addInnerStats({ ...division, words: otherWords }, knownStats)
+    );
+    const isPlural = hasPluralSuffix || otherWords.some((word) => /..[^su]s$/.test(word));
+    return isPlural ? amounts.reverse() : amounts;
+}

@@ -1,0 +1,123 @@
+import { findNumberRun, parseNumber, replaceHomophone } from './numberWords';
+import { DIE_SIDE_COUNTS } from 'Domain/Dice/dice';
+import { PLAYER_COUNTS } from 'Domain/Game/game';
+import { MOMIR_MANA_VALUES } from 'Domain/Modes/momir';
+
+/**
+ * `phrases` match by sound as well as exactly, and `synonyms` match only exactly. "#" stands for one of `values`.
+ *
+ * @type {{ command: string, phrases: string[], synonyms?: string[], values?: number[] }[]}
+ */
+const COMMAND_DEFINITIONS = [
+    {
+        command: 'setPlayerCount',
+        phrases: ['# players'],
+        synonyms: ['# player', '# player game', 'players #', 'player count #', '# seats'],
+        values: PLAYER_COUNTS
+    },
+    {
+        command: 'rollDie',
+        phrases: ['roll a d #', 'roll d #'],
+        synonyms: ['d #', 'roll #', 'roll d # die', '# sided die', 'roll # sided die', 'roll # sided'],
+        values: DIE_SIDE_COUNTS
+    },
+    {
+        command: 'printMomirCreature',
+        phrases: ['momir #'],
+        synonyms: ['momir for #', 'momir vig #', 'momir x #'],
+        values: MOMIR_MANA_VALUES
+    },
+    {
+        command: 'flipCoin',
+        phrases: ['flip a coin', 'flip coin'],
+        synonyms: ['coin flip', 'toss a coin', 'coin toss', 'heads or tails']
+    },
+    {
+        command: 'openMomirPayphone',
+        phrases: ['calling mister vig'],
+        synonyms: ['call mister vig', 'momir', 'payphone', 'momir payphone']
+    },
+    { command: 'openCopyCamera', phrases: ['copy camera'], synonyms: ['camera'] },
+    { command: 'openTokenIndex', phrases: ['token index'], synonyms: ['tokens index'] },
+    { command: 'openCardIndex', phrases: ['card index'], synonyms: ['cards index'] },
+    { command: 'openFavorites', phrases: ['favorites'], synonyms: ['favourites'] },
+    { command: 'openGameModes', phrases: ['game modes'], synonyms: ['game mode'] },
+    { command: 'openArchenemy', phrases: ['archenemy'] },
+    { command: 'openTreachery', phrases: ['treachery'] },
+    { command: 'openPlanechase', phrases: ['plane chase'] },
+    { command: 'openChaosDraft', phrases: ['chaos draft'] },
+    { command: 'openSettings', phrases: ['settings'], synonyms: ['setting'] },
+    { command: 'openQueue', phrases: ['print queue'], synonyms: ['queue'] },
+    { command: 'openGuide', phrases: [], synonyms: ['guide'] },
+    { command: 'openDice', phrases: [], synonyms: ['roll a die'] },
+    { command: 'openNewGame', phrases: ['new game'] },
+    {
+        command: 'pickFirstPlayer',
+        phrases: ['who goes first'],
+        synonyms: ['whos first', 'whos going first', 'who starts']
+    },
+    {
+        command: 'repeatRequest',
+        phrases: [],
+        synonyms: ['again', 'same again', 'print again', 'print it again', 'print that again']
+    },
+    { command: 'undoEvent', phrases: [], synonyms: ['undo', 'undo that'] },
+    { command: 'redoEvent', phrases: [], synonyms: ['redo', 'redo that'] }
+];
+
+const LEAD_IN_PATTERN =
+    /^(?:open(?: up)?|show(?: me)?|see|(?:go|switch|change|set(?: it)?) to|set(?: up)?|start|play|we (?:have|are)|there are|were|it) (?:my )?/;
+const SPELLING_RULES = [
+    [/\b(?:ad|dee|(?:1|one) d)\b/, 'd'],
+    [/\brole\b/, 'roll'],
+    [/ dice\b/, ' die'],
+    [/\b(?:q|cue|que)$/, 'queue'],
+    [/\bundue\b/, 'undo'],
+    [/\b(?:an?|the) /g, '']
+];
+
+function listCommandWords(text) {
+    return SPELLING_RULES.reduce((result, rule) => result.replace(...rule), text).split(' ');
+}
+
+const DEFINITION_BY_KEY = new Map(
+    COMMAND_DEFINITIONS.flatMap((definition) =>
+        [...definition.phrases, ...(definition.synonyms ?? [])].map((phrase) => [
+            listCommandWords(phrase).join(''),
+            definition
+        ])
+    )
+);
+
+/** Every phrase that matches by sound, with each value in place of "#". */
+export const COMMAND_PHRASES = COMMAND_DEFINITIONS.flatMap(({ command, phrases, values }) =>
+    phrases.flatMap((text) =>
+        values
+            ? values.map((argument) => ({ text: text.replace('#', argument), command, argument }))
+            : [{ text, command }]
+    )
+);
+
+function findNumberedCommand(words) {
+    const run = findNumberRun(words);
+    if (!run) return null;
+    const definition = DEFINITION_BY_KEY.get([...words.slice(0, run.start), '#', ...words.slice(run.end)].join(''));
+    return definition && { command: definition.command, argument: parseNumber(words.slice(run.start, run.end)) };
+}
+
+function findCommand(text) {
+    const words = listCommandWords(text);
+    const definition = DEFINITION_BY_KEY.get(words.join(''));
+    if (definition) return { command: definition.command };
+    return findNumberedCommand(words) ?? findNumberedCommand(words.map(replaceHomophone)) ?? null;
+}
+
+/** Returns the `{ command, argument }` that `normalizedText` states, or null. `argument` may be out of range. */
+export function findExactCommand(normalizedText) {
+    return findCommand(normalizedText) ?? findCommand(normalizedText.replace(LEAD_IN_PATTERN, ''));
+}
+
+export function isArgumentInRange({ command, argument }) {
+    const { values } = COMMAND_DEFINITIONS.find((definition) => definition.command === command);
+    return values === undefined || values.includes(argument);
+}

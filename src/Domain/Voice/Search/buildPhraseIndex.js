@@ -1,0 +1,75 @@
+import { normalizeSpeech } from '../Grammar/spokenText';
+import { createPhraseEncoder } from './phrase';
+import { getTrigrams } from './trigrams';
+
+/** @typedef {{ id: string | number, name: string, popularity: number, flags?: number }} IndexRow */
+
+/** Among rows with one key, a lower sum of flags ranks first. */
+export const ROW_FLAGS = { alias: 1, card: 2, suggestionOnly: 4 };
+export const MAX_POPULARITY = 100;
+
+const ROWS_PER_STEP = 20;
+
+function compareRows(first, second) {
+    if (first.phrase.key !== second.phrase.key) return first.phrase.key < second.phrase.key ? -1 : 1;
+    return first.flags - second.flags || second.popularity - first.popularity;
+}
+
+/** Groups rows by the start of their key, so that no single sort blocks the thread. */
+function addToBucket(buckets, row) {
+    const prefix = row.phrase.key.slice(0, 3);
+    if (buckets.has(prefix)) buckets.get(prefix).push(row);
+    else if (prefix !== '') buckets.set(prefix, [row]);
+}
+
+function appendRow(columns, postings, { id, phrase, popularity, flags }, isFirstOfKey) {
+    const rowIndex = columns.ids.length;
+    const trigrams = isFirstOfKey ? getTrigrams(phrase) : new Set();
+    trigrams.forEach((trigram) => {
+        if (!postings.has(trigram)) postings.set(trigram, { gaps: [], lastRowIndex: 0 });
+        const posting = postings.get(trigram);
+        posting.gaps.push(rowIndex - posting.lastRowIndex);
+        posting.lastRowIndex = rowIndex;
+    });
+    columns.ids.push(id);
+    columns.texts.push(phrase.text);
+    columns.phonemes.push(phrase.phonemes);
+    columns.popularities.push(popularity);
+    columns.flags.push(flags);
+    columns.trigramCounts.push(trigrams.size);
+}
+
+/**
+ * Builds the JSON data for openNameIndex: one row per spoken name, sorted by key, and the rows that hold each trigram.
+ * A posting list is a JSON string of row index gaps, which is parsed on first use. Yields between short steps.
+ *
+ * @param {(entry: object) => IndexRow[]} listRows
+ */
+export function* buildPhraseIndex(entries, listRows) {
+    const encodePhrase = createPhraseEncoder();
+    const buckets = new Map();
+    for (let entryIndex = 0; entryIndex < entries.length; entryIndex++) {
+        listRows(entries[entryIndex]).forEach(({ id, name, popularity, flags = 0 }) =>
+            addToBucket(buckets, { id, phrase: encodePhrase(normalizeSpeech(name)), popularity, flags })
+        );
+        if (entryIndex % ROWS_PER_STEP === 0) yield;
+    }
+
+    const columns = { ids: [], texts: [], phonemes: [], popularities: [], flags: [], trigramCounts: [] };
+    const postings = new Map();
+    for (const prefix of [...buckets.keys()].sort()) {
+        const rows = buckets.get(prefix).sort(compareRows);
+        for (let index = 0; index < rows.length; index++) {
+            appendRow(columns, postings, rows[index], rows[index].phrase.key !== rows[index - 1]?.phrase.key);
+            if (columns.ids.length % ROWS_PER_STEP === 0) yield;
+        }
+    }
+
+    const trigrams = [...postings.keys()];
+    const postingLists = [];
+    for (const trigram of trigrams) {
+        postingLists.push(JSON.stringify(postings.get(trigram).gaps));
+        yield;
+    }
+    return { ...columns, trigrams, postingLists };
+}

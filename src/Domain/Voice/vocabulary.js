@@ -1,0 +1,75 @@
+import { COMMAND_PHRASES } from './Grammar/commands';
+import { normalizeSpeech, removeSpaces } from './Grammar/spokenText';
+import { openNameIndex } from './openNameIndex';
+import { buildPhraseIndex, MAX_POPULARITY } from './Search/buildPhraseIndex';
+import { getTokenPopularity } from './Search/popularity';
+import { mapInSteps } from 'Utils/timeSlicing';
+
+/**
+ * @typedef {object} Vocabulary Everything that a request can name.
+ * @property {object[]} nameIndexes The catalog's names, then the custom tokens' names.
+ * @property {object} descriptionIndex Token descriptions, such as "2 2 drake with flying".
+ * @property {object} commandIndex Its ids are indexes into COMMAND_PHRASES.
+ * @property {Map<string, object>} tokenById The searchable fields of each token.
+ * @property {Set<string>} knownStats
+ * @property {Set<string>} knownKeywords
+ */
+
+const TOKENS_PER_STEP = 50;
+
+function createSearchableToken({ id, face, makerCount, isCustom }) {
+    const name = normalizeSpeech(face.name);
+    return {
+        id,
+        name,
+        words: new Set(`${name} ${normalizeSpeech(face.typeLine)}`.split(' ')),
+        stats: face.power === null ? null : `${face.power}/${face.toughness}`,
+        colors: face.colors,
+        keywords: face.keywords.map((keyword) => removeSpaces(normalizeSpeech(keyword))),
+        makerCount,
+        isCustom,
+        popularity: isCustom ? MAX_POPULARITY : getTokenPopularity(makerCount)
+    };
+}
+
+/** Returns the canonical word order of a description. Each part may be absent. */
+export function formatDescription({ stats, name, keyword }) {
+    return [stats?.replace('/', ' '), name, keyword && `with ${keyword}`].filter(Boolean).join(' ');
+}
+
+function listDescriptionRows({ id, name, stats, keywords, popularity }) {
+    if (!/^\d+\/\d+$/.test(stats)) return [];
+    const descriptions = keywords.flatMap((keyword) => [{ name, keyword }, { keyword }]);
+    return [{ name }, ...descriptions].map((parts) => ({
+        id,
+        name: formatDescription({ stats, ...parts }),
+        popularity
+    }));
+}
+
+function listCommandRows([id, { text }]) {
+    return [{ id, name: text, popularity: MAX_POPULARITY }];
+}
+
+/**
+ * Yields between short steps, and returns a Vocabulary.
+ *
+ * @param {object | null} nameIndex The catalog's opened name index, or null before card data is downloaded.
+ * @param {import('Domain/Cards/types').TokenSummary[]} tokenSummaries Custom and catalog tokens.
+ */
+export function* buildVocabulary(nameIndex, tokenSummaries) {
+    const tokens = yield* mapInSteps(tokenSummaries, createSearchableToken, TOKENS_PER_STEP);
+    const customTokens = tokens.filter((token) => token.isCustom);
+    const customNameIndex = openNameIndex(yield* buildPhraseIndex(customTokens, (token) => [token]));
+    const tokenNames = new Set(tokens.map((token) => token.name));
+    // Scryfall lists "Treasure" and "Food" as keywords of the tokens that make them.
+    const keywords = tokens.flatMap((token) => token.keywords).filter((keyword) => !tokenNames.has(keyword));
+    return {
+        nameIndexes: nameIndex ? [nameIndex, customNameIndex] : [customNameIndex],
+        descriptionIndex: openNameIndex(yield* buildPhraseIndex(tokens, listDescriptionRows)),
+        commandIndex: openNameIndex(yield* buildPhraseIndex([...COMMAND_PHRASES.entries()], listCommandRows)),
+        tokenById: new Map(tokens.map((token) => [token.id, token])),
+        knownStats: new Set(tokens.map((token) => token.stats)),
+        knownKeywords: new Set(keywords)
+    };
+}

@@ -1,0 +1,114 @@
+import { openTokenPicksDocument } from 'Data/User/tokenPicks';
+import { createCardRequest } from 'Domain/Printing/Queue/createJobs';
+import { i18n } from 'Utils/i18n';
+import { normalizeText } from 'Utils/text';
+
+const MAX_UNCONFIRMED_QUANTITY = 10;
+
+/**
+ * Prints what a CardIntent names, asks when it is doubtful, and remembers the player's picks. A request is a
+ * CardIntent with its `heardText`. `onPrinted` receives a function that repeats the print for a new `heardText`.
+ */
+export function createCardRequests({
+    userStorage,
+    notices,
+    navigation,
+    cards,
+    artworks,
+    printQueue,
+    toasts,
+    onPrinted
+}) {
+    const picksDocument = openTokenPicksDocument(userStorage);
+    let tokenPicks = [];
+
+    async function loadState() {
+        tokenPicks = (await picksDocument.loadData()) ?? [];
+    }
+
+    function rememberPick(card) {
+        if (card.kind === 'card') return;
+        const name = normalizeText(card.name);
+        tokenPicks = [...tokenPicks.filter((pick) => pick.name !== name), { name, tokenId: card.id }];
+        picksDocument.saveData(tokenPicks);
+    }
+
+    async function loadCards(cardIds) {
+        return (await Promise.all(cardIds.map(cards.loadCard))).filter(Boolean);
+    }
+
+    /** Resolves with the fields of the toast, or null when the player declines a large quantity. */
+    async function enqueueCopies(card, { quantity: count }) {
+        const { name } = card;
+        const isConfirmed =
+            count <= MAX_UNCONFIRMED_QUANTITY ||
+            (await navigation.requestConfirmation({
+                title: i18n.t('voice.confirmation.title', { count, name }),
+                message: i18n.t('voice.confirmation.message'),
+                confirmLabel: i18n.t('voice.confirmation.confirm', { count })
+            }));
+        if (!isConfirmed) return null;
+        const requestId = printQueue.printCard(card, { quantity: count });
+        return { card, requestId, title: i18n.t('voice.copies', { count, name }) };
+    }
+
+    /** Resolves with the fields of the toast, or null when `card` makes no tokens. */
+    async function enqueueMadeTokens({ name, tokenIds }, request) {
+        const tokens = await loadCards(tokenIds);
+        if (tokens.length === 0) {
+            toasts.showRefusal('noTokens', { heardText: request.heardText, values: { name } });
+            return null;
+        }
+        const jobRequests = tokens.map((token) => createCardRequest(token, artworks.selectArtwork(token), 'whole'));
+        return {
+            card: tokens[0],
+            requestId: printQueue.enqueueJobs(jobRequests),
+            title: i18n.t('voice.madeTokens', { count: tokens.length, name, tokenName: tokens[0].name })
+        };
+    }
+
+    async function printCard(card, request) {
+        const print = await (request.target === 'card' ? enqueueCopies : enqueueMadeTokens)(card, request);
+        if (!print) return;
+        const correction = {
+            label: i18n.t('voice.actions.correct'),
+            onPress: () => correctPrint(card, request, print.requestId)
+        };
+        toasts.showPrintToast({ ...print, heardText: request.heardText, actions: [correction] });
+        onPrinted((heardText) => handleRequest({ ...request, action: 'print', heardText }, card.id));
+    }
+
+    /** Resolves with the picked Card, null for "None of these", or undefined when the picker is dismissed. */
+    async function pickCard({ candidateIds, heardText, quantity }, currentCardId) {
+        const candidates = await loadCards(candidateIds);
+        const card = await navigation.openOverlay('MatchPicker', { candidates, heardText, quantity, currentCardId });
+        if (card) rememberPick(card);
+        return card;
+    }
+
+    /** The queue waits while the picker is open, so that no more wrong copies print. */
+    async function correctPrint(wrongCard, request, requestId) {
+        const wasPaused = printQueue.store.getState().isPaused;
+        if (!wasPaused) printQueue.pauseQueue();
+        const card = await pickCard(request, wrongCard.id);
+        const isReplaced = card !== undefined && card?.id !== wrongCard.id;
+        if (isReplaced) {
+            printQueue.cancelRequest(requestId);
+            toasts.dismissToast();
+        }
+        if (!wasPaused && printQueue.store.getState().errorCode === null) printQueue.resumeQueue();
+        if (isReplaced && card) await printCard(card, request);
+    }
+
+    async function handleRequest(request, cardId = request.candidateIds[0]) {
+        const bestCard = await cards.loadCard(cardId);
+        if (!bestCard) return toasts.showRefusal('notFound', { heardText: request.heardText });
+        if (request.action === 'print') return printCard(bestCard, request);
+
+        notices.speakFeedback(i18n.t('voice.picker.title'));
+        const pickedCard = await pickCard(request);
+        return pickedCard && printCard(pickedCard, request);
+    }
+
+    return { loadState, handleRequest, getPickedTokenIds: () => tokenPicks.map(({ tokenId }) => tokenId) };
+}
