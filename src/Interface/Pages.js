@@ -6,5 +6,6 @@ export { FavoriteStory } from './Pages/FavoriteStory';
 export { Guide } from './Pages/Guide';
 export { LicenseText } from './Pages/LicenseText';
 export { Licenses } from './Pages/Licenses';
+export { PrinterSetup } from './Pages/PrinterSetup';
 export { Settings } from './Pages/Settings';
 export { ShoppingGuide } from './Pages/ShoppingGuide';

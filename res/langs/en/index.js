@@ -5,6 +5,7 @@ import dice from './dice.json';
 import favorites from './favorites.json';
 import game from './game.json';
 import guide from './guide.json';
+import printer from './printer.json';
 import prints from './prints.json';
 import queue from './queue.json';
 import settings from './settings.json';
@@ -22,6 +23,7 @@ export default {
     favorites,
     game,
     guide,
+    printer,
     prints,
     queue,
     settings,

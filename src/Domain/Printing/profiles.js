@@ -11,6 +11,15 @@
 
 /** @type {Record<import('./types').Printer['profileId'], PrinterProfile>} */
 export const PRINTER_PROFILES = {
+    'epson-tm-m30': {
+        protocolId: 'epson',
+        transports: ['wifi'],
+        dotsPerMm: 8,
+        papers: [{ widthMm: 80, dotCount: 576 }],
+        hasCutter: true,
+        tearFeedMm: 0,
+        minSpeedMmPerSecond: 150
+    },
     'generic-58': {
         protocolId: 'generic',
         transports: ['ble', 'wifi'],
@@ -49,15 +58,6 @@ export const PRINTER_PROFILES = {
         hasCutter: false,
         tearFeedMm: 8,
         minSpeedMmPerSecond: 8
-    },
-    'epson-tm-m30': {
-        protocolId: 'epson',
-        transports: ['wifi'],
-        dotsPerMm: 8,
-        papers: [{ widthMm: 80, dotCount: 576 }],
-        hasCutter: true,
-        tearFeedMm: 0,
-        minSpeedMmPerSecond: 150
     }
 };
 
@@ -81,6 +81,10 @@ export function createPrinter(fields) {
         cutterOffsetMm: DEFAULT_CUTTER_OFFSET_MM,
         ...fields
     };
+}
+
+export function listProfileIds(transport) {
+    return Object.keys(PRINTER_PROFILES).filter((id) => PRINTER_PROFILES[id].transports.includes(transport));
 }
 
 /** Returns the number of dots in one row on the printer's roll. */

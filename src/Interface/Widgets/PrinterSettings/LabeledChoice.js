@@ -1,0 +1,16 @@
+import { View } from 'react-native';
+
+import styles from './style';
+import { SegmentedControl, Text } from 'Interface/Components';
+
+/** A SegmentedControl below its visible label. */
+export function LabeledChoice({ label, ...controlProps }) {
+    return (
+        <View style={styles.choice}>
+            <Text aria-hidden variant='caption' color='textSecondary'>
+                {label}
+            </Text>
+            <SegmentedControl label={label} {...controlProps} />
+        </View>
+    );
+}
