@@ -5,17 +5,20 @@ import * as keepAwake from '@sayem314/react-native-keep-awake';
 import { Skia } from '@shopify/react-native-skia';
 import axios from 'axios';
 import { AppRegistry, AppState, BackHandler, Linking, Platform } from 'react-native';
+import { BleManager } from 'react-native-ble-plx';
 import BootSplash from 'react-native-bootsplash';
 import HapticFeedback from 'react-native-haptic-feedback';
 import * as imagePicker from 'react-native-image-picker';
 import Permissions from 'react-native-permissions';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import shareLibrary from 'react-native-share';
+import TcpSocket from 'react-native-tcp-socket';
 
 import { App } from './App';
 import { name as appName } from './app.json';
 import { onDeviceSpeech } from './modules/on-device-speech';
 import { startApp } from 'App/startApp';
+import { createPrinterTransports } from 'Platform/Printer/createPrinterTransports';
 import { createFileAdapter } from 'Platform/createFileAdapter';
 import { createGraphicsAdapter, createLinkedFontReader } from 'Platform/createGraphicsAdapter';
 import { createHapticAdapter } from 'Platform/createHapticAdapter';
@@ -49,6 +52,11 @@ const startup = startApp({
     graphics: createGraphicsAdapter({
         loadSkia: async () => Skia,
         readFontFile: createLinkedFontReader(fileSystem, Platform.OS)
+    }),
+    printerTransports: createPrinterTransports({
+        tcpSocket: TcpSocket,
+        createBleManager: () => new BleManager(),
+        clock: systemClock
     }),
     appState: AppState,
     backHandler: BackHandler

@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { Linking } from 'react-native';
 
+import { createPrinterSimulator } from './printerSimulator';
 import { browserEventLoop } from './standIns/browserEventLoop';
 import { createBrowserFiles } from './standIns/createBrowserFiles';
 import { createBrowserGraphics } from './standIns/createBrowserGraphics';
@@ -22,6 +23,7 @@ export async function createPreviewEnvironment() {
     const network = createBrowserNetwork();
     const { fileSystem, files } = await createBrowserFiles(network.fetchUrl);
     const imagePicker = createBrowserImagePicker(fileSystem);
+    const printerSimulator = createPrinterSimulator({ clock: systemClock });
 
     const adapters = {
         clock: systemClock,
@@ -34,6 +36,7 @@ export async function createPreviewEnvironment() {
         share: createShareAdapter(createBrowserShareLibrary()),
         linking: Linking,
         graphics: createBrowserGraphics(),
+        printerTransports: printerSimulator.printerTransports,
         appState: createFakeAppState(),
         backHandler: createFakeBackHandler(),
         permissions: createFakePermissions(),
@@ -41,5 +44,5 @@ export async function createPreviewEnvironment() {
         ...createFakeOutputDevices()
     };
 
-    return { adapters, network, fileSystem, imagePicker };
+    return { adapters, network, fileSystem, imagePicker, printerSimulator };
 }

@@ -2,6 +2,7 @@ import { AppRegistry } from 'react-native';
 
 import { createPreviewEnvironment } from './createPreviewEnvironment';
 import { PreviewSafeArea } from './PreviewSafeArea';
+import { pairOnFreshInstall } from './printerSimulator/pairOnFreshInstall';
 import { App } from '../App';
 import { name as appName } from '../app.json';
 import { startApp } from 'App/startApp';
@@ -10,6 +11,7 @@ import { startApp } from 'App/startApp';
 async function startPreviewApp() {
     const environment = await createPreviewEnvironment();
     const app = await startApp(environment.adapters);
+    await pairOnFreshInstall(app);
     window.preview = { ...environment, managers: app.managers };
     return app;
 }

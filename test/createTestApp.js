@@ -18,6 +18,8 @@ import { createHttpAdapter } from 'Platform/createHttpAdapter';
 import { createPhotoPicker } from 'Platform/createPhotoPicker';
 import { createShareAdapter } from 'Platform/createShareAdapter';
 import { systemClock } from 'Platform/systemClock';
+import { createPrinterSimulator } from 'dev/printerSimulator';
+import { pairOnFreshInstall } from 'dev/printerSimulator/pairOnFreshInstall';
 
 /** The system clock, with timers that do not keep the Node process alive. Jest's fake timers control it. */
 const testClock = { ...systemClock, setTimeout: (callback, delayMs) => setTimeout(callback, delayMs).unref() };
@@ -31,6 +33,7 @@ export async function createTestApp({
     keyValueStorage = createFakeKeyValueStorage(),
     network = createTestNetwork(),
     clock = testClock,
+    printerSimulator = createPrinterSimulator({ clock, timeScale: 0 }),
     ...adapterOverrides
 } = {}) {
     Object.assign(fileSystem, createFakeDownloader({ fileSystem, fetchUrl: network.fetchUrl }));
@@ -48,6 +51,7 @@ export async function createTestApp({
         share: createShareAdapter(shareLibrary),
         linking: { openURL: async () => {} },
         graphics: nodeGraphics,
+        printerTransports: printerSimulator.printerTransports,
         appState: createFakeAppState(),
         backHandler: createFakeBackHandler(),
         permissions: createFakePermissions(),
@@ -56,6 +60,7 @@ export async function createTestApp({
         ...adapterOverrides
     };
     const { managers } = await startApp(adapters);
+    await pairOnFreshInstall({ adapters, managers });
     await loadDownloadedData(managers);
-    return { adapters, managers, fileSystem, keyValueStorage, network, imagePicker, shareLibrary };
+    return { adapters, managers, fileSystem, keyValueStorage, network, printerSimulator, imagePicker, shareLibrary };
 }

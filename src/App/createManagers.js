@@ -1,14 +1,22 @@
 import { createUserStorage } from 'Data/createUserStorage';
 import { createArtworkManager } from 'Managers/ArtworkManager';
+import { createBoardManager } from 'Managers/BoardManager';
 import { createCardManager } from 'Managers/CardManager';
 import { createCatalogManager } from 'Managers/CatalogManager';
 import { createCustomTokenManager } from 'Managers/CustomTokenManager';
 import { createDiceManager } from 'Managers/DiceManager';
+import { createFavoriteManager } from 'Managers/FavoriteManager';
 import { createGameManager } from 'Managers/GameManager';
 import { createImageManager } from 'Managers/ImageManager';
+import { createMomirManager } from 'Managers/MomirManager';
 import { createNavigationManager } from 'Managers/NavigationManager';
 import { createNoticeManager } from 'Managers/NoticeManager';
+import { createPrintQueueManager } from 'Managers/PrintQueueManager';
+import { createPrinterManager } from 'Managers/PrinterManager';
+import { createPrintsManager } from 'Managers/PrintsManager';
 import { createSettingsManager } from 'Managers/SettingsManager';
+import { createTokenEditorManager } from 'Managers/TokenEditorManager';
+import { createVoiceManager } from 'Managers/VoiceManager';
 import { createWakeLockManager } from 'Managers/WakeLockManager';
 import { i18n } from 'Utils/i18n';
 
@@ -31,6 +39,35 @@ export function createManagers(adapters) {
     const customTokens = createCustomTokenManager({ userStorage });
     const cards = createCardManager({ catalog, customTokens });
     const artworks = createArtworkManager({ adapters, userStorage, settings, catalog, images });
+    const printer = createPrinterManager({ adapters, userStorage });
+    const prints = createPrintsManager({ adapters, settings, printer, cards, images });
+    const printQueue = createPrintQueueManager({
+        adapters,
+        userStorage,
+        settings,
+        wakeLock,
+        printer,
+        prints,
+        artworks
+    });
+    const tokenEditor = createTokenEditorManager({ adapters, customTokens, artworks, printQueue });
+    const favorites = createFavoriteManager({ adapters, notices, cards, artworks, images, printQueue });
+    const momir = createMomirManager({ adapters, catalog, printQueue });
+    const voice = createVoiceManager({
+        adapters,
+        userStorage,
+        notices,
+        navigation,
+        game,
+        dice,
+        catalog,
+        cards,
+        artworks,
+        printer,
+        printQueue,
+        momir
+    });
+    const board = createBoardManager({ adapters, game, navigation, voice });
 
     return {
         userStorage,
@@ -44,6 +81,14 @@ export function createManagers(adapters) {
         images,
         customTokens,
         cards,
-        artworks
+        artworks,
+        printer,
+        prints,
+        printQueue,
+        tokenEditor,
+        favorites,
+        momir,
+        voice,
+        board
     };
 }
