@@ -4,7 +4,7 @@ import { createCrc32Updater } from 'Utils/crc32';
 import { decodeBase64 } from 'Utils/encoding';
 import { createCodedError } from 'Utils/errors';
 
-const BYTES_PER_READ = 32768;
+const BYTES_PER_READ = 49152;
 /** Inflates to about 30 kB. */
 const BYTES_PER_STEP = 4096;
 const GZIP_TRAILER_BYTES = 8;

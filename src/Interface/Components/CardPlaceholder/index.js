@@ -1,6 +1,6 @@
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import { useId, useMemo } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Image, StyleSheet, View } from 'react-native';
 import Svg, { Defs, RadialGradient, Rect, Stop } from 'react-native-svg';
 
 import { createStyles } from './style';
@@ -31,7 +31,14 @@ function Glow({ palette }) {
 }
 
 /** A drawn card in the colors of `face`, with as much of its text as is legible at `width`. */
-export function CardPlaceholder({ face, cardColors = face?.colors ?? [], icon: LucideIcon = Sparkles, width, style }) {
+export function CardPlaceholder({
+    face,
+    cardColors = face?.colors ?? [],
+    icon: LucideIcon = Sparkles,
+    photoUri,
+    width,
+    style
+}) {
     const styles = useMemo(() => createStyles(width), [width]);
     const palette = placeholderColors[cardColors.join('')] ?? placeholderColors.multicolored;
     const hasName = Boolean(face) && width >= MIN_WIDTH_FOR_NAME;
@@ -40,7 +47,11 @@ export function CardPlaceholder({ face, cardColors = face?.colors ?? [], icon: L
     return (
         <View aria-hidden style={[styles.card, style]}>
             <View style={styles.frame}>
-                <Glow palette={palette} />
+                {photoUri ? (
+                    <Image source={{ uri: photoUri }} style={[StyleSheet.absoluteFill, styles.photo]} />
+                ) : (
+                    <Glow palette={palette} />
+                )}
                 <View style={styles.titlePlate}>
                     {hasName && (
                         <Text isCentered numberOfLines={1} allowFontScaling={false} style={styles.title}>
@@ -49,7 +60,9 @@ export function CardPlaceholder({ face, cardColors = face?.colors ?? [], icon: L
                     )}
                 </View>
                 <View style={styles.illustration}>
-                    <LucideIcon size={width * ICON_WIDTH_FRACTION} color={palette.light} strokeWidth={1.4} />
+                    {!photoUri && (
+                        <LucideIcon size={width * ICON_WIDTH_FRACTION} color={palette.light} strokeWidth={1.4} />
+                    )}
                 </View>
                 <View style={styles.textPlate}>
                     {hasRules && (

@@ -6,7 +6,7 @@ import { applyOpacity, colors, fonts } from 'res/themes';
 /** Every dimension is proportional to the card's `width`. */
 export function createStyles(width) {
     const unit = width / 100;
-    const plate = { justifyContent: 'center', backgroundColor: applyOpacity(colors.black, 0.55) };
+    const plate = { justifyContent: 'center', backgroundColor: applyOpacity(colors.black, 0.72) };
     return StyleSheet.create({
         card: {
             width,
@@ -17,6 +17,7 @@ export function createStyles(width) {
             backgroundColor: colors.black
         },
         frame: { flex: 1, padding: 3 * unit, borderRadius: 2.5 * unit, overflow: 'hidden' },
+        photo: { backgroundColor: colors.white },
         titlePlate: { ...plate, minHeight: 12 * unit, paddingHorizontal: 4 * unit, borderRadius: 8 * unit },
         title: { fontFamily: fonts.numeralBold, fontSize: 4 + 7 * unit, lineHeight: 5 + 9 * unit },
         illustration: { flex: 1, alignItems: 'center', justifyContent: 'center' },
