@@ -8,5 +8,3 @@ export const frameColors = {
     multicolored: { light: '#F3DA8B', dark: '#9A7420' },
     colorless: { light: '#D3D7E4', dark: '#586080' }
 };
-
-export const textBoxColor = '#F0EADA';

@@ -1,3 +1,4 @@
+export { CardViewer } from './Overlays/CardViewer';
 export { Confirmation } from './Overlays/Confirmation';
 export { CutterCalibration } from './Overlays/CutterCalibration';
 export { DiceResult } from './Overlays/DiceResult';

@@ -12,3 +12,4 @@ export { QueuePill } from './Widgets/QueuePill';
 export { SeatBadge } from './Widgets/SeatBadge';
 export { StatIcon } from './Widgets/StatIcon';
 export { TestPrintButton } from './Widgets/TestPrintButton';
+export { TokenImage } from './Widgets/TokenImage';

@@ -51,9 +51,10 @@ export function layoutStory(cardCount) {
     const tiltDegrees = cardCount <= MAX_TILTED_CARD_COUNT ? TILT_DEGREES : 0;
     // A single row would leave the story half empty, so it runs diagonally.
     const columnDrop = rowCount === 1 ? height * 0.6 : 0;
+    const countCardsAbove = (rowIndex) => Math.round((rowIndex * cardCount) / rowCount);
 
     function layoutRow(_, rowIndex) {
-        const columnCount = Math.floor(cardCount / rowCount) + (rowIndex < cardCount % rowCount ? 1 : 0);
+        const columnCount = countCardsAbove(rowIndex + 1) - countCardsAbove(rowIndex);
         return Array.from({ length: columnCount }, (__, columnIndex) => {
             const centerOffset = columnIndex - (columnCount - 1) / 2;
             return {

@@ -1,0 +1,32 @@
+import Printer from 'lucide-react-native/icons/printer';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import styles from './style';
+import { Button, Stepper } from 'Interface/Components';
+
+const MAX_QUANTITY = 100;
+
+export function PrintControls({ onPrint }) {
+    const { t } = useTranslation();
+    const [quantity, setQuantity] = useState(1);
+
+    return (
+        <View style={styles.printRow}>
+            <Stepper
+                label={t('tokens.detail.quantity')}
+                value={quantity}
+                min={1}
+                max={MAX_QUANTITY}
+                onChange={setQuantity}
+            />
+            <Button
+                icon={Printer}
+                label={t('tokens.detail.print', { count: quantity })}
+                onPress={() => onPrint(quantity)}
+                style={styles.fill}
+            />
+        </View>
+    );
+}

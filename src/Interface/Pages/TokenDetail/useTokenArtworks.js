@@ -1,0 +1,78 @@
+import { useState } from 'react';
+
+import { useAdapters, useManagers, useManagerState } from 'App/AppContext';
+import { findPinnedArtwork, isArtworkEligible } from 'Domain/Cards/artworkSelection';
+
+/**
+ * @typedef {object} Slide
+ * @property {import('Domain/Cards/types').Artwork | null} artwork Null on the only slide of a token without artworks.
+ * @property {'pinned' | 'excluded' | 'crossover' | 'eligible'} status
+ * @property {boolean} isFavorite
+ */
+
+const SLIDE_WITHOUT_ARTWORK = { artwork: null, status: 'eligible', isFavorite: false };
+
+function useSlides(card) {
+    const { pinnedArtworkIds, excludedArtworkIds, favorites } = useManagerState('artworks', (state) => state);
+    const isCrossoverAllowed = useManagerState('settings', (state) => state.isCrossoverAllowed);
+    const pinnedArtwork = findPinnedArtwork(card.artworks, pinnedArtworkIds);
+
+    function getStatus(artwork) {
+        if (artwork === pinnedArtwork) return 'pinned';
+        if (isArtworkEligible(artwork, { excludedArtworkIds, isCrossoverAllowed })) return 'eligible';
+        return excludedArtworkIds.includes(artwork.id) ? 'excluded' : 'crossover';
+    }
+
+    if (card.artworks.length === 0) return [SLIDE_WITHOUT_ARTWORK];
+    return card.artworks.map((artwork) => ({
+        artwork,
+        status: getStatus(artwork),
+        isFavorite: favorites.some(({ artworkId }) => artworkId === artwork.id)
+    }));
+}
+
+function findInitialIndex(slides, artworkId) {
+    const isInitial = ({ artwork, status }) => (artworkId ? artwork?.id === artworkId : status === 'pinned');
+    return Math.max(0, slides.findIndex(isInitial));
+}
+
+export function useTokenArtworks(card, initialArtworkId) {
+    const { haptics } = useAdapters();
+    const { artworks, navigation } = useManagers();
+    const slides = useSlides(card);
+    const [selectedIndex, selectIndex] = useState(() => findInitialIndex(slides, initialArtworkId));
+    // An edit or a card data update can remove the selected artwork.
+    const index = Math.min(selectedIndex, slides.length - 1);
+    const { artwork, isFavorite } = slides[index];
+
+    function toggleExclusion() {
+        haptics.triggerHaptic('tick');
+        artworks.toggleExclusion(card, artwork);
+    }
+
+    function togglePin() {
+        haptics.triggerHaptic('impact');
+        artworks.togglePin(card, artwork);
+    }
+
+    function addFavorite(slideIndex) {
+        haptics.triggerHaptic('success');
+        artworks.addFavorite(card, slides[slideIndex].artwork);
+        selectIndex(slideIndex);
+    }
+
+    function toggleFavorite() {
+        if (isFavorite) artworks.removeFavorite(artwork);
+        else addFavorite(index);
+    }
+
+    function openViewer() {
+        navigation.openOverlay('CardViewer', { card, artwork });
+    }
+
+    return {
+        slides,
+        index,
+        actions: { selectIndex, toggleExclusion, togglePin, addFavorite, toggleFavorite, openViewer }
+    };
+}

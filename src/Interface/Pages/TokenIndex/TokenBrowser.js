@@ -1,0 +1,86 @@
+import SearchX from 'lucide-react-native/icons/search-x';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, ScrollView, View } from 'react-native';
+
+import { DealSettings } from './DealSettings';
+import styles from './style';
+import { TokenTile } from './TokenTile';
+import { useTokenIndex } from './useTokenIndex';
+import { useManagers, useManagerState } from 'App/AppContext';
+import { TOKEN_KINDS } from 'Domain/Cards/tokenKinds';
+import { Button, CardGrid, Chip, EmptyState, SearchField, Text } from 'Interface/Components';
+import { CardDataGate } from 'Interface/Widgets';
+
+const MIN_TILE_WIDTHS = { phone: 92, tablet: 132 };
+
+function KindChips({ selectedKind, onChange }) {
+    const { t } = useTranslation();
+    return (
+        <View>
+            <ScrollView
+                horizontal
+                showsHorizontalScrollIndicator={false}
+                keyboardShouldPersistTaps='handled'
+                contentContainerStyle={styles.chips}
+            >
+                {[null, ...TOKEN_KINDS].map((kind) => (
+                    <Chip
+                        key={kind}
+                        label={t(`tokens.kinds.${kind ?? 'all'}`)}
+                        isSelected={kind === selectedKind}
+                        onPress={() => onChange(kind)}
+                    />
+                ))}
+            </ScrollView>
+        </View>
+    );
+}
+
+function NoResults({ query, onClearFilters }) {
+    const { t } = useTranslation();
+    const { navigation } = useManagers();
+    const createToken = () => navigation.openPage('CustomTokenEditor', { initialName: query.trim() });
+    return (
+        <EmptyState
+            icon={SearchX}
+            title={t('tokens.index.noResults.title')}
+            message={t('tokens.index.noResults.message')}
+            action={{ label: t('tokens.index.noResults.create'), onPress: createToken }}
+        >
+            <Button variant='plain' label={t('tokens.index.noResults.clear')} onPress={onClearFilters} />
+        </EmptyState>
+    );
+}
+
+export function TokenBrowser() {
+    const { t } = useTranslation();
+    const isTablet = useManagerState('navigation', (state) => state.isTablet);
+    const { query, setQuery, kind, setKind, matches, isSearching, gridRef, clearFilters } = useTokenIndex();
+
+    const resultCount =
+        matches.length > 0 ? (
+            <Text aria-live='polite' variant='label' color='textSecondary' style={styles.resultCount}>
+                {t('tokens.index.resultCount', { count: matches.length })}
+            </Text>
+        ) : null;
+
+    return (
+        <>
+            <View style={styles.search}>
+                <SearchField placeholder={t('tokens.index.search')} value={query} onChangeText={setQuery} />
+            </View>
+            <KindChips selectedKind={kind} onChange={setKind} />
+            <CardGrid
+                ref={gridRef}
+                data={matches}
+                minItemWidth={isTablet ? MIN_TILE_WIDTHS.tablet : MIN_TILE_WIDTHS.phone}
+                keyExtractor={({ token }) => token.id}
+                renderCard={({ token, artist }, width) => <TokenTile token={token} artist={artist} width={width} />}
+                onScrollBeginDrag={Keyboard.dismiss}
+                ListHeaderComponent={isSearching ? resultCount : <DealSettings isInline={isTablet} />}
+                ListEmptyComponent={<NoResults query={query} onClearFilters={clearFilters} />}
+                ListFooterComponent={<CardDataGate />}
+            />
+        </>
+    );
+}

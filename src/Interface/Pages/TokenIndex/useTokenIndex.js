@@ -1,0 +1,29 @@
+import { useDeferredValue, useEffect, useMemo, useRef, useState } from 'react';
+
+import { useManagerState } from 'App/AppContext';
+import { buildTokenSearchIndex, searchTokens } from 'Domain/Cards/tokenSearch';
+
+export function useTokenIndex() {
+    const tokens = useManagerState('cards', (state) => state.tokens);
+    const [query, setQuery] = useState('');
+    const [kind, setKind] = useState(null);
+    const gridRef = useRef(null);
+
+    const deferredQuery = useDeferredValue(query);
+    const searchIndex = useMemo(() => buildTokenSearchIndex(tokens), [tokens]);
+    const matches = useMemo(
+        () => searchTokens(searchIndex, { query: deferredQuery, kind }),
+        [searchIndex, deferredQuery, kind]
+    );
+
+    useEffect(() => {
+        gridRef.current?.scrollToOffset({ offset: 0, animated: false });
+    }, [deferredQuery, kind]);
+
+    function clearFilters() {
+        setQuery('');
+        setKind(null);
+    }
+
+    return { query, setQuery, kind, setKind, matches, isSearching: deferredQuery.trim() !== '', gridRef, clearFilters };
+}
