@@ -13,3 +13,4 @@ export { SeatBadge } from './Widgets/SeatBadge';
 export { StatIcon } from './Widgets/StatIcon';
 export { TestPrintButton } from './Widgets/TestPrintButton';
 export { TokenImage } from './Widgets/TokenImage';
+export { VoiceToast } from './Widgets/VoiceToast';

@@ -1,4 +1,4 @@
-import { hasAttributes, listNameForms, listReadings, readAsName } from '../Grammar/readings';
+import { listNameForms, listReadings, readAsName } from '../Grammar/readings';
 import { removeSpaces, spellDigits } from '../Grammar/spokenText';
 import { isTableTalk } from '../Grammar/tableTalk';
 import { filterEntries, satisfiesAttributes } from './attributes';
@@ -8,9 +8,14 @@ function findNamedEntries(words, { nameIndexes }) {
     return nameIndexes.flatMap((nameIndex) => nameIndex.findExactTerm(key)?.entries ?? []);
 }
 
+/** A description needs two facts, since "eleven", "flying" and "artifact" alone are table talk. */
+function isSpecific({ words, stats, colors, keywords }) {
+    return words.length + keywords.length + (stats === null ? 0 : 1) + (colors === null ? 0 : 1) >= 2;
+}
+
 /** Finds tokens by part of their name or type line, as in "2/2 army" and "elspeth emblem". */
 function findDescribedEntries(words, reading, { tokenById }) {
-    if (!hasAttributes(reading) && words.length < 2) return [];
+    if (!isSpecific(reading)) return [];
     return [...tokenById.values()]
         .filter((token) => words.every((word) => token.words.has(word)) && satisfiesAttributes(token, reading))
         .map(({ id }) => ({ id, isToken: true, isAlias: false, isSuggestionOnly: false }));
@@ -27,16 +32,11 @@ function matchReadings(readings, findEntries) {
     return null;
 }
 
-/** A description without a name needs stats and one more attribute, since "eleven" and "flying" are table talk. */
-function isSpecific({ words, stats, colors, keywords }) {
-    return words.length > 0 || (stats !== null && (colors !== null || keywords.length > 0));
-}
-
 /** Table talk prints only when all of it is a card's full name: "Cancel" does, and "five life" does not. */
 function isConfident({ reading, entries: [entry] }, isWholePhrasing) {
     const { isForced, isVerbatim, text } = reading.phrasing;
     if (isForced) return true;
-    if (entry.isSuggestionOnly || !isSpecific(reading)) return false;
+    if (entry.isSuggestionOnly) return false;
     return !isTableTalk(text) || (isWholePhrasing && isVerbatim && !entry.isAlias);
 }
 
