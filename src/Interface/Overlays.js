@@ -3,6 +3,7 @@ export { Confirmation } from './Overlays/Confirmation';
 export { CutterCalibration } from './Overlays/CutterCalibration';
 export { DiceResult } from './Overlays/DiceResult';
 export { GameHistory } from './Overlays/GameHistory';
+export { JobActions } from './Overlays/JobActions';
 export { MatchPicker } from './Overlays/MatchPicker';
 export { NewGame } from './Overlays/NewGame';
 export { PrinterModelChoice } from './Overlays/PrinterModelChoice';

@@ -8,6 +8,7 @@ export { Guide } from './Pages/Guide';
 export { LicenseText } from './Pages/LicenseText';
 export { Licenses } from './Pages/Licenses';
 export { PrinterSetup } from './Pages/PrinterSetup';
+export { Queue } from './Pages/Queue';
 export { Settings } from './Pages/Settings';
 export { ShoppingGuide } from './Pages/ShoppingGuide';
 export { TokenDetail } from './Pages/TokenDetail';

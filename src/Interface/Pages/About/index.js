@@ -3,13 +3,14 @@ import Mic from 'lucide-react-native/icons/mic';
 import Scale from 'lucide-react-native/icons/scale';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Image, View } from 'react-native';
 
 import { CreditPanel } from './CreditPanel';
 import styles from './style';
 import { version } from '../../../../package.json';
 import { useManagers } from 'App/AppContext';
 import { FactRow, ListPanel, ListRow, Page, Panel, Section, Text } from 'Interface/Components';
+import appIcon from 'res/logo/icon.png';
 import { colors } from 'res/themes';
 
 const SCRYFALL_URL = 'https://scryfall.com';
@@ -23,6 +24,7 @@ export function About() {
     return (
         <Page title={t('about.title')}>
             <View style={styles.identity}>
+                <Image aria-hidden source={appIcon} style={styles.appIcon} />
                 <Text variant='title'>{t('about.appName')}</Text>
                 <Text variant='caption' color='textSecondary'>
                     {t('about.version', { version })}

@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { GameSettings } from './GameSettings';
 import { useManagers } from 'App/AppContext';
 import { ListPanel, ListRow, Page, Section } from 'Interface/Components';
+import { CardDataSettings, PrinterSettings } from 'Interface/Widgets';
 
 const HELP_LINKS = [
     { pageName: 'ShoppingGuide', icon: ShoppingBag, titleKey: 'shopping.link' },
@@ -19,8 +20,14 @@ export function Settings() {
 
     return (
         <Page title={t('settings.title')} testID='settings-page'>
+            <Section title={t('settings.sections.printer')}>
+                <PrinterSettings />
+            </Section>
             <Section title={t('settings.sections.game')}>
                 <GameSettings />
+            </Section>
+            <Section title={t('settings.sections.cardData')}>
+                <CardDataSettings />
             </Section>
             <Section title={t('settings.sections.help')}>
                 <ListPanel>
