@@ -1,4 +1,8 @@
 const ANDROID_12_API_LEVEL = 31;
+const ANDROID_SETTINGS_ACTIONS = {
+    bluetooth: 'android.settings.BLUETOOTH_SETTINGS',
+    location: 'android.settings.LOCATION_SOURCE_SETTINGS'
+};
 
 /** A group of system permissions has the first of these statuses that any member has. */
 const REFUSAL_STATUSES = ['unavailable', 'blocked', 'denied'];
@@ -27,7 +31,7 @@ function combineStatuses(statusByPermission) {
  * Wraps react-native-permissions. `name` is 'microphone', 'bluetooth' or 'camera'. The status 'denied' means that the
  * permission can be requested. Android reports 'blocked' only from `requestPermission`.
  */
-export function createPermissionAdapter(library, platform) {
+export function createPermissionAdapter(library, platform, linking) {
     const permissionGroups = getPermissionGroups(library.PERMISSIONS, platform);
 
     async function checkPermission(name) {
@@ -41,5 +45,12 @@ export function createPermissionAdapter(library, platform) {
         return status === 'unavailable' ? checkPermission(name) : status;
     }
 
-    return { checkPermission, requestPermission, openSystemSettings: () => library.openSettings('application') };
+    const openSystemSettings = () => library.openSettings('application');
+
+    /** Opens the page with the 'bluetooth' or 'location' switch. iOS allows only the app's own page. */
+    function openServiceSettings(serviceName) {
+        return platform.OS === 'ios' ? openSystemSettings() : linking.sendIntent(ANDROID_SETTINGS_ACTIONS[serviceName]);
+    }
+
+    return { checkPermission, requestPermission, openSystemSettings, openServiceSettings };
 }

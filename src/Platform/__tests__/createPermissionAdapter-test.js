@@ -12,17 +12,21 @@ const PLATFORMS = {
 /** A check returns 'denied' and a request 'granted', unless `checkStatuses` or `requestStatuses` has the permission. */
 function createAdapter(platformName, { checkStatuses = {}, requestStatuses = {} } = {}) {
     const requestedPermissions = [];
+    const openedPages = [];
     const selectStatuses = (permissions, statuses, defaultStatus) =>
         Object.fromEntries(permissions.map((permission) => [permission, statuses[permission] ?? defaultStatus]));
     const library = {
         PERMISSIONS,
+        openSettings: async (page) => openedPages.push(page),
         checkMultiple: async (permissions) => selectStatuses(permissions, checkStatuses, 'denied'),
         async requestMultiple(permissions) {
             requestedPermissions.push(...permissions);
             return selectStatuses(permissions, requestStatuses, 'granted');
         }
     };
-    return { requestedPermissions, adapter: createPermissionAdapter(library, PLATFORMS[platformName]) };
+    const linking = { sendIntent: async (action) => openedPages.push(action) };
+    const adapter = createPermissionAdapter(library, PLATFORMS[platformName], linking);
+    return { adapter, requestedPermissions, openedPages };
 }
 
 it.each([
@@ -65,4 +69,16 @@ it.each(['granted', 'blocked'])('returns %s on iOS while Bluetooth is off', asyn
     });
 
     await expect(adapter.requestPermission('bluetooth')).resolves.toBe(expectedStatus);
+});
+
+it.each([
+    ['bluetooth', 'Android 12', 'android.settings.BLUETOOTH_SETTINGS'],
+    ['location', 'Android 11', 'android.settings.LOCATION_SOURCE_SETTINGS'],
+    ['bluetooth', 'iOS', 'application']
+])('opens the %s settings on %s', async (serviceName, platformName, expectedPage) => {
+    const { adapter, openedPages } = createAdapter(platformName);
+
+    await adapter.openServiceSettings(serviceName);
+
+    expect(openedPages).toEqual([expectedPage]);
 });
