@@ -43,7 +43,7 @@ const startup = startApp({
     keyValueStorage: AsyncStorage,
     speechRecognizer: createSpeechRecognizer(onDeviceSpeech, systemClock),
     speechSynthesizer: createSpeechSynthesizer(Speech, Platform),
-    permissions: createPermissionAdapter(Permissions, Platform),
+    permissions: createPermissionAdapter(Permissions, Platform, Linking),
     haptics: createHapticAdapter(HapticFeedback),
     screen: createScreenAdapter(keepAwake, BootSplash),
     photoPicker: createPhotoPicker(imagePicker),

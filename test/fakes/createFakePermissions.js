@@ -18,6 +18,9 @@ export function createFakePermissions() {
             }
             return statuses[name];
         },
+        async openServiceSettings() {
+            permissions.settingsOpenCount++;
+        },
         async openSystemSettings() {
             permissions.settingsOpenCount++;
         }
