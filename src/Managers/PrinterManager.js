@@ -24,6 +24,7 @@ export function createPrinterManager({ adapters, userStorage }) {
         getDeviceState,
         onConnecting: (printer) => setConnectionStatus(printer, 'connecting')
     });
+    const { startScan, finishScan, stopScan } = createDeviceScan({ adapters, store });
     let deviceStatesByAddress = {};
     let jobNumber = 0;
     let isPrinting = false;
@@ -90,6 +91,8 @@ export function createPrinterManager({ adapters, userStorage }) {
 
     /** Pairs `printer` only if it can be reached. A printer that reports a fault, such as no paper, is paired. */
     function connectPrinter(printer) {
+        // Android connects unreliably while it scans.
+        finishScan();
         // A check of the previous printer, which is often switched off, would otherwise have to time out first.
         if (!isPrinting) connection.closeSession();
         return connection.runExclusively(async () => {
@@ -163,6 +166,7 @@ export function createPrinterManager({ adapters, userStorage }) {
         prepareConnection,
         printRasters,
         releaseConnection,
-        ...createDeviceScan({ adapters, store })
+        startScan,
+        stopScan
     };
 }

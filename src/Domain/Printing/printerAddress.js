@@ -7,7 +7,8 @@ const NON_RAW_PORTS = [80, 443, 515, 631];
 
 const LABEL_PATTERN = /^(?:ip(?:v4)?(?: address)?|address|host)\s*[:=\s]\s*(?=\S+[.,:])/;
 const SCHEME_PATTERN = /^(?:[a-z]+:\/\/|tcp:|\/\/)/;
-const TRAILING_PORT_PATTERN = /^(.*[^\s.,:])(?:,?\s+port:?\s*|\s+)(\d+)$/;
+/** A shorter number after a bare space is more likely a split octet than a port. */
+const TRAILING_PORT_PATTERN = /([^\s.,:])(?:,?\s+port:?\s*(\d+)|\s+(\d{4,}))$/;
 const HOST_NAME_LABEL_PATTERN = /^[a-z\d_](?:[a-z\d_-]*[a-z\d_])?$/;
 
 /** Returns the four octets without leading zeros, which printers' status sheets add and resolvers read as octal. */
@@ -39,7 +40,7 @@ function extractAuthority(text) {
         .trim()
         .replace(LABEL_PATTERN, '')
         .replace(/^(\d+)\s+(\d+)\s+(\d+)\s+(\d+)/, '$1.$2.$3.$4')
-        .replace(TRAILING_PORT_PATTERN, '$1:$2')
+        .replace(TRAILING_PORT_PATTERN, '$1:$2$3')
         .replace(/\s*([.,。:/])\s*/g, '$1')
         .replace(SCHEME_PATTERN, '')
         .replace(/[/?#].*$/, '')

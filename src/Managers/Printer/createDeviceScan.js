@@ -23,12 +23,16 @@ export function createDeviceScan({ adapters, store }) {
         activeScan = null;
     }
 
+    /** Ends a running scan and keeps its results. */
+    function finishScan() {
+        if (store.getState().scan.status !== 'scanning') return;
+        releaseScan();
+        updateScan({ status: 'finished' });
+    }
+
     function handleStart() {
         clock.clearTimeout(activeScan.timerId);
-        activeScan.timerId = clock.setTimeout(() => {
-            releaseScan();
-            updateScan({ status: 'finished' });
-        }, SCAN_DURATION_MS);
+        activeScan.timerId = clock.setTimeout(finishScan, SCAN_DURATION_MS);
         updateScan({ status: 'scanning', errorCode: null });
     }
 
@@ -64,5 +68,5 @@ export function createDeviceScan({ adapters, store }) {
         updateScan(INITIAL_SCAN);
     }
 
-    return { startScan, stopScan };
+    return { startScan, finishScan, stopScan };
 }

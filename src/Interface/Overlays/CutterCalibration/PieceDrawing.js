@@ -9,7 +9,7 @@ export function PieceDrawing() {
     return (
         <View aria-hidden>
             <Svg width={84} height={74} viewBox='0 0 84 74'>
-                <Rect x={0} y={1} width={64} height={72} fill={paperColors.paper} />
+                <Rect x={0} y={1} width={64} height={72} fill={paperColors.sheet} />
                 <Rect
                     x={12}
                     y={12}
