@@ -1,4 +1,5 @@
 import about from './about.json';
+import board from './board.json';
 import catalog from './catalog.json';
 import common from './common.json';
 import dice from './dice.json';
@@ -17,6 +18,7 @@ import voice from './voice.json';
 
 export default {
     about,
+    board,
     catalog,
     common,
     dice,

@@ -1,3 +1,4 @@
+import { intersectsCircle } from '../geometry';
 import { getLethalFraction } from 'Domain/Game/stats';
 
 export const SEAT_PADDING_DP = 10;
@@ -5,6 +6,7 @@ export const CAPTION_HEIGHT_DP = 22;
 
 const REGULAR_CHIP_DP = { width: 62, height: 30, columnGap: 4, rowGap: 14 };
 const COMPACT_CHIP_DP = { width: 48, height: 23, columnGap: 3, rowGap: 4 };
+const REGULAR_GRID_WIDTH_RATIO = 0.36;
 const MIN_LIFE_WIDTH_DP = 100;
 const MIN_CAPTION_WIDTH_DP = 164;
 
@@ -38,11 +40,14 @@ function createGrid(seatLayout, chipSize, maxRight) {
 }
 
 function selectGrid(seatLayout, chipCount) {
-    const { width, scale } = seatLayout;
-    const regularGrid = createGrid(seatLayout, REGULAR_CHIP_DP, width * 0.36);
+    const { width, scale, dial } = seatLayout;
+    const topEdge = { x: width / 2, y: 0, width, height: 0 };
+    const freeWidth = intersectsCircle(topEdge, dial) ? dial.x - dial.radius + SEAT_PADDING_DP / 2 : width;
+
+    const regularGrid = createGrid(seatLayout, REGULAR_CHIP_DP, Math.min(freeWidth, width * REGULAR_GRID_WIDTH_RATIO));
     if (chipCount <= regularGrid.capacity) return regularGrid;
     const reservedWidth = (isNarrowSeat(seatLayout) ? MIN_LIFE_WIDTH_DP : MIN_CAPTION_WIDTH_DP) * scale;
-    return createGrid(seatLayout, COMPACT_CHIP_DP, width - reservedWidth);
+    return createGrid(seatLayout, COMPACT_CHIP_DP, Math.min(freeWidth, width - reservedWidth));
 }
 
 /** Keeps the `count` stats that are nearest to lethal, in their original order. */

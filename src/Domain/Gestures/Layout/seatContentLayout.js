@@ -41,14 +41,17 @@ function computeLifeBox({ width, height, scale }, life, left, obstacles) {
     );
 }
 
-/** The running delta is beside the total where it fits, and otherwise above it. */
-function computeDeltaBox({ width, scale }, lifeBox) {
+/** The running delta is beside the total where it fits, and otherwise above it and clear of `dial`. */
+function computeDeltaBox({ width, scale }, lifeBox, dial) {
     const left = lifeBox.x + lifeBox.width / 2 + 2;
     const fittedFontSize = (width - left - 6) / (DELTA_CHARACTER_COUNT * DIGIT_WIDTH_EM);
     const minFontSize = MIN_DELTA_FONT_SIZE * scale;
     if (fittedFontSize < minFontSize) {
-        const center = { x: lifeBox.x, y: lifeBox.y - lifeBox.height / 2 - minFontSize * 0.65 };
-        return { ...createTextBox(center, minFontSize, DELTA_CHARACTER_COUNT), isAboveLife: true };
+        const y = lifeBox.y - lifeBox.height / 2 - minFontSize * 0.65;
+        const box = { ...createTextBox({ x: lifeBox.x, y }, minFontSize, DELTA_CHARACTER_COUNT), isAboveLife: true };
+        if (!intersectsCircle(box, dial)) return box;
+        const side = dial.x > width ? -1 : 1;
+        return { ...box, x: dial.x + side * (dial.radius + box.width / 2) };
     }
     const fontSize = clamp(lifeBox.fontSize * 0.3, minFontSize, fittedFontSize);
     const box = createTextBox(lifeBox, fontSize, DELTA_CHARACTER_COUNT);
@@ -80,7 +83,7 @@ export function computeSeatContentLayout(seatLayout, seat) {
     const mirrorBox = (box) => (seatLayout.isMirrored ? { ...box, x: seatLayout.width - box.x } : box);
     const dial = mirrorBox(seatLayout.dial);
 
-    const { seatNumber, chips, overflow } = computeChipLayout(seatLayout, listActiveStats(seat));
+    const { seatNumber, chips, overflow } = computeChipLayout({ ...seatLayout, dial }, listActiveStats(seat));
     const lastChip = overflow ?? chips[chips.length - 1];
     const chipsRight = lastChip ? lastChip.x + lastChip.width / 2 : 0;
     const lifeLeft = chipsRight + (SEAT_PADDING_DP * seatLayout.scale) / 2;
@@ -93,7 +96,7 @@ export function computeSeatContentLayout(seatLayout, seat) {
         chips: chips.map(mirrorBox),
         overflow: overflow && mirrorBox(overflow),
         life: mirrorBox(life),
-        delta: mirrorBox(computeDeltaBox(seatLayout, life)),
+        delta: mirrorBox(computeDeltaBox(seatLayout, life, dial)),
         plusSign: mirrorBox(plusSign),
         minusSign: mirrorBox(minusSign),
         caption: mirrorBox(computeCaptionBox(seatLayout, life, chipsRight))

@@ -1,17 +1,24 @@
-import Info from 'lucide-react-native/icons/info';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { CenterBar } from './CenterBar';
 import styles from './style';
-import { useManagers } from 'App/AppContext';
-import { IconButton } from 'Interface/Components';
+import { TouchSurface } from './TouchSurface';
+import { useBoard } from './useBoard';
+import { VoiceToast } from 'Interface/Widgets';
 
 export function Board() {
-    const { t } = useTranslation();
-    const { navigation } = useManagers();
+    const { top, right, bottom, left } = useSafeAreaInsets();
+    const { layout, handleLayout } = useBoard();
+    const safeAreaStyle = { paddingTop: top, paddingRight: right, paddingBottom: bottom, paddingLeft: left };
+
     return (
-        <View testID='board' style={styles.board}>
-            <IconButton icon={Info} label={t('guide.title')} onPress={() => navigation.openPage('Guide')} />
+        <View style={[styles.page, safeAreaStyle]}>
+            <View testID='board-area' onLayout={handleLayout} style={styles.boardArea}>
+                {layout && <TouchSurface layout={layout} />}
+                {layout && <CenterBar dial={layout.dial} />}
+            </View>
+            <VoiceToast />
         </View>
     );
 }

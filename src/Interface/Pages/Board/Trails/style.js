@@ -1,0 +1,5 @@
+import { StyleSheet } from 'react-native';
+
+export default StyleSheet.create({
+    layer: { position: 'absolute', inset: 0, pointerEvents: 'none' }
+});
