@@ -2,16 +2,13 @@ import { createTextFallback, planCardSheets } from 'Domain/Printing/planSheets';
 import { getPrintFormat } from 'Domain/Printing/printFormat';
 import { encodeRasterImage } from 'Rendering/encodeRasterImage';
 import { renderSheet } from 'Rendering/renderSheet';
+import { createCodedError } from 'Utils/errors';
 import { raceTimeout } from 'Utils/time';
 
 const IMAGE_TIMEOUT_MS = 3000;
 
 /** A sheet takes 25 to 60 kB. */
 const MAX_CACHED_SHEET_COUNT = 100;
-
-function createRenderError(code, message) {
-    return Object.assign(new Error(message), { code });
-}
 
 /** Turns a PrintContent into rasters for the paired printer and the current settings. */
 export function createPrintsManager({ adapters, settings, printer, cards, images }) {
@@ -52,7 +49,7 @@ export function createPrintsManager({ adapters, settings, printer, cards, images
 
     async function loadCardSheets(content, unsavedCard) {
         const card = unsavedCard ?? (await cards.loadCard(content.cardId));
-        if (!card) throw createRenderError('cardMissing', `cardId "${content.cardId}" matches no card`);
+        if (!card) throw createCodedError('cardMissing', `cardId "${content.cardId}" matches no card`);
         return planCardSheets(card, content, settings.store.getState());
     }
 
@@ -82,7 +79,7 @@ export function createPrintsManager({ adapters, settings, printer, cards, images
         if (content.type === 'card') return renderCard(content, unsavedCard, options);
 
         const rasters = await loadRasters(content, content.type === 'photo' ? content.path : null, options);
-        if (!rasters) throw createRenderError('photoMissing', `path "${content.path}" is not a readable image`);
+        if (!rasters) throw createCodedError('photoMissing', `path "${content.path}" is not a readable image`);
         return { rasters, isTextFallback: false };
     }
 

@@ -7,6 +7,9 @@ const CORNER_LENGTH = 0.035;
 
 const LUMINANCE_TOLERANCE = 36;
 
+/** The border that is kept, so that the white credit line does not run into the blank paper. */
+const MARGIN_LINE_COUNT = 2.5;
+
 /**
  * Returns the fraction of `lineCount` that the border takes on one edge: the lines that have one luminance throughout.
  *
@@ -26,7 +29,7 @@ function measureBorder(lineCount, lineLength, readLuminance) {
 
     let depth = firstDepth;
     while (depth < lineCount * MAX_BORDER_DEPTH && isBorderLine(depth)) depth++;
-    return depth === firstDepth ? 0 : (depth - 1) / lineCount;
+    return depth === firstDepth ? 0 : (depth - MARGIN_LINE_COUNT) / lineCount;
 }
 
 /**

@@ -1,5 +1,5 @@
 /** Characters of real card text that the print font lacks, and the closest ones that it has. */
-const SUBSTITUTES = { '★': '*', '☐': '[ ]', '꞉': ':', '―': '—', '→': '->' };
+const SUBSTITUTES = { '★': '*', '☆': '*', '♦': '•', '➧': '>', '☐': '[ ]', '꞉': ':', '―': '—', '→': '->' };
 
 const LETTER_OR_DIGIT_PATTERN = /[\p{L}\p{N}]/u;
 const INVISIBLE_PATTERN = /[\p{Cc}\p{Cf}\p{Cs}]/u;

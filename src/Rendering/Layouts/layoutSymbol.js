@@ -5,6 +5,9 @@ export const CAP_HEIGHT = 0.7;
 const ICON_CENTER_HEIGHT = 0.375;
 const DIAMETER = 1.1;
 
+/** A fraction of the diameter. */
+const OUTLINE_WIDTH = 0.052;
+
 const MARGIN = 1;
 
 /** Returns one character of the Mana font, centered on a point. */
@@ -38,10 +41,13 @@ export function layoutSymbol(fontSet, { parts, hasCircle }, fontSize) {
     const width = hasCircle ? Math.max(diameter, contentWidth + diameter - partSize) : contentWidth;
 
     const outline = { x: MARGIN, y: centerY - diameter / 2, width, height: diameter, radius: diameter / 2 };
-    const shapes = hasCircle ? [createBox({ ...outline, strokeWidth: diameter > 30 ? 2 : 1.4 })] : [];
+    // As on a card, the untap symbol is white on black, which sets it apart from the tap symbol.
+    const isInverted = parts[0].code === 'Q';
+    const strokeWidth = isInverted ? 0 : diameter * OUTLINE_WIDTH;
+    const shapes = hasCircle ? [createBox({ ...outline, strokeWidth })] : [];
     let x = MARGIN + (width - contentWidth) / 2;
     for (const item of items) {
-        shapes.push(item.createShape(x, centerY));
+        shapes.push({ ...item.createShape(x, centerY), isWhite: isInverted });
         x += item.width;
     }
     return { width: width + 2 * MARGIN, shapes };
