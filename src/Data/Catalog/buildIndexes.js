@@ -1,17 +1,17 @@
-import { unpackPrintings } from './storedRows';
+import { serializePrintingRows, unpackPrintings } from './storedRows';
 import { getModeDeckName, listAliases, selectMadeTokens } from 'Domain/Cards/cardRelations';
 import { getTokenKinds } from 'Domain/Cards/tokenKinds';
 import { compareValues } from 'Utils/compare';
 import { normalizeText } from 'Utils/text';
 import { mapInSteps, sortInSteps } from 'Utils/timeSlicing';
 
-// Each generator takes the entries of createRecordCollector, and is run by a time slicer.
+// Each generator takes the cards or sets of createRecordCollector, and is run by a time slicer.
 
 const getThumbnail = (artworks) => artworks[0].images[0]?.small ?? null;
 const getReferenceKey = ({ name, typeLine }) => `${name}|${typeLine}`;
 
-function readPrintings({ printingRows }, setsByCode) {
-    return unpackPrintings(JSON.parse(`[${printingRows.join(',')}]`), setsByCode);
+function readPrintings({ entries }, setsByCode) {
+    return unpackPrintings(JSON.parse(serializePrintingRows(entries)), setsByCode);
 }
 
 function appendToGroup(groups, key, item) {
@@ -156,20 +156,18 @@ export function* buildModeCards(cards, setsByCode) {
     return modeCards;
 }
 
-/** Scryfall leaves the booster flag off in some sets, and off the basic lands of others. */
-export function findBoosterFlags({ entries }) {
-    return {
-        hasFlaggedSpells: entries.some((entry) => entry.hasBoosterFlag && !entry.card.isBasicLand),
-        hasFlaggedBasicLands: entries.some((entry) => entry.hasBoosterFlag && entry.card.isBasicLand)
-    };
+/** Returns `isInBooster(entry)`. Scryfall leaves the flag off in some sets, and off the basic lands of others. */
+export function createBoosterFilter(entries) {
+    const hasFlaggedSpells = entries.some((entry) => entry.hasBoosterFlag && !entry.card.isBasicLand);
+    const hasFlaggedBasicLands = entries.some((entry) => entry.hasBoosterFlag && entry.card.isBasicLand);
+    return ({ card, hasBoosterFlag }) =>
+        hasBoosterFlag || !(card.isBasicLand ? hasFlaggedBasicLands : hasFlaggedSpells);
 }
 
 function summarizeSet({ entries, ...set }) {
-    const { hasFlaggedSpells, hasFlaggedBasicLands } = findBoosterFlags({ entries });
     const slotsByName = new Map();
-    entries.forEach(({ card, rarity, hasBoosterFlag }) => {
-        const isInBooster = hasBoosterFlag || !(card.isBasicLand ? hasFlaggedBasicLands : hasFlaggedSpells);
-        if (isInBooster) slotsByName.set(card.definition.name, card.isBasicLand ? 'basicLand' : rarity);
+    entries.filter(createBoosterFilter(entries)).forEach(({ card, rarity }) => {
+        slotsByName.set(card.definition.name, card.isBasicLand ? 'basicLand' : rarity);
     });
     const boosterCounts = {};
     slotsByName.forEach((slot) => {

@@ -1,9 +1,10 @@
-import { packPrinting, packSetCard } from './storedRows';
+import { packDetails, packSummary } from './storedRows';
 import { isBasicLand } from 'Domain/Cards/cardRelations';
 import { identifyRecord } from 'Domain/Cards/identifyRecord';
 import {
     hasUnrelatedFaces,
     isMomirCreature,
+    isRebalanced,
     isRegularPrinting,
     listPrintedNames,
     listTokenReferences,
@@ -19,12 +20,13 @@ function describeCard(record, identity) {
         isDefinitionProvisional: hasUnrelatedFaces(record, identity),
         isBasicLand: isBasicLand(definition),
         isMomirCreature: isMomirCreature(record, definition),
+        isRebalanced: isRebalanced(record),
         edhrecRank: Number(record.edhrec_rank) || null
     };
 }
 
 /**
- * Groups Scryfall records by card and by set. Rows are held as JSON text, which takes a fraction of the memory of
+ * Groups Scryfall records by card and by set. Printings are held as JSON text, which takes a fraction of the memory of
  * the arrays and is written to the shards as it is.
  */
 export function createRecordCollector() {
@@ -34,7 +36,7 @@ export function createRecordCollector() {
     function collectCard(record, identity) {
         let card = cardsById.get(identity.id);
         if (!card) {
-            card = { isRegular: false, printedNames: [], tokenReferences: [], printingRows: [] };
+            card = { isRegular: false, printedNames: [], tokenReferences: [], entries: [] };
             cardsById.set(identity.id, Object.assign(card, describeCard(record, identity)));
         } else if (card.isDefinitionProvisional) {
             Object.assign(card, describeCard(record, identity));
@@ -57,23 +59,29 @@ export function createRecordCollector() {
     function addPrinting(record, identity) {
         // Everything that throws on a malformed record comes before the first change.
         const printing = mapPrinting(record, identity);
+        const score = scorePrinting(record, printing);
         const printedNames = listPrintedNames(record, identity);
         const tokenReferences = identity.kind === 'card' ? listTokenReferences(record) : [];
         const card = collectCard(record, identity);
         const set = collectSet(record, printing);
 
-        card.printingRows.push(JSON.stringify(packPrinting(printing, scorePrinting(record, printing))));
+        const entry = {
+            card,
+            summaryJson: JSON.stringify(packSummary(printing)),
+            detailsJson: JSON.stringify(packDetails(printing, score)),
+            collectorNumber: printing.collectorNumber,
+            rarity: printing.rarity,
+            hasBoosterFlag: record.booster === true
+        };
+        card.entries.push(entry);
+        if (identity.kind === 'card') set.entries.push(entry);
+
         printedNames.forEach((name) => card.printedNames.push(name));
         tokenReferences.forEach((reference) => card.tokenReferences.push(reference));
         card.isRegular ||= identity.kind === 'token' || isRegularPrinting(record);
-        if (card.printingRows.length === 1 || printing.releasedAt < card.firstReleasedAt) {
+        if (card.entries.length === 1 || printing.releasedAt < card.firstReleasedAt) {
             card.firstReleasedAt = printing.releasedAt;
             card.firstSetCode = set.code;
-        }
-        if (identity.kind === 'card') {
-            const flags = { isBasicLand: card.isBasicLand, hasBoosterFlag: record.booster === true };
-            const row = JSON.stringify(packSetCard(card.definition, printing, flags));
-            set.entries.push({ card, row, rarity: printing.rarity, hasBoosterFlag: flags.hasBoosterFlag });
         }
     }
 

@@ -1,5 +1,5 @@
 import { readCatalogFile } from './catalogFiles';
-import { getShardIndex, unpackPrintings, unpackSetCards } from './storedRows';
+import { getShardIndex, unpackPrintings, unpackSetCard } from './storedRows';
 import { openNameIndex } from 'Domain/Voice/openNameIndex';
 
 const CACHED_FILE_COUNT = 24;
@@ -39,7 +39,7 @@ export async function openCatalog(files, directory, manifest) {
     async function loadSetCards(setCode) {
         const shard = await readCachedFile(`setCards-${getShardIndex(setCode, manifest.setShardCount)}`);
         const entry = shard.find(({ code }) => code === setCode);
-        return entry ? unpackSetCards(entry) : [];
+        return entry ? entry.rows.map(unpackSetCard) : [];
     }
 
     return {

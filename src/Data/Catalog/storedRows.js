@@ -2,47 +2,42 @@ import { selectArtworks } from 'Domain/Cards/cardRelations';
 import { compareValues } from 'Utils/compare';
 import { hashText } from 'Utils/hash';
 
-// Printings outnumber everything else in the catalog, so they are stored as arrays without keys.
-
-const NORMAL_IMAGE_PREFIX = 'https://cards.scryfall.io/normal/';
-const SMALL_IMAGE_PREFIX = 'https://cards.scryfall.io/small/';
-const ART_IMAGE_PREFIX = 'https://cards.scryfall.io/art_crop/';
+// Printings outnumber everything else in the catalog, so each is stored as two arrays without keys: a summary, which
+// card shards and set shards both hold, and details, which only card shards hold.
 
 export function getShardIndex(key, shardCount) {
     return hashText(key) % shardCount;
 }
 
-/** Lossless: three addresses are reduced to their common suffix only when that restores them exactly. */
-function packImageSet(imageSet) {
-    const suffix = imageSet.normal.slice(NORMAL_IMAGE_PREFIX.length);
-    const { small, normal, art } = unpackImageSet(suffix);
-    return small === imageSet.small && normal === imageSet.normal && art === imageSet.art ? suffix : imageSet;
+/** Lossless: the addresses are reduced to a side and a query only when those restore all three exactly. */
+function packImageSet(imageSet, printingId) {
+    const { small, normal, art } = imageSet;
+    const shortForm = [normal.includes('/back/') ? 'back' : 'front', normal.slice(normal.lastIndexOf('?') + 1)];
+    const restored = unpackImageSet(shortForm, printingId);
+    return restored.small === small && restored.normal === normal && restored.art === art ? shortForm : imageSet;
 }
 
-function unpackImageSet(value) {
-    if (typeof value !== 'string') return value;
-    return { small: SMALL_IMAGE_PREFIX + value, normal: NORMAL_IMAGE_PREFIX + value, art: ART_IMAGE_PREFIX + value };
+function unpackImageSet(value, printingId) {
+    if (!Array.isArray(value)) return value;
+    const suffix = `${value[0]}/${printingId[0]}/${printingId[1]}/${printingId}.jpg?${value[1]}`;
+    return {
+        small: `https://cards.scryfall.io/small/${suffix}`,
+        normal: `https://cards.scryfall.io/normal/${suffix}`,
+        art: `https://cards.scryfall.io/art_crop/${suffix}`
+    };
 }
 
-export function packPrinting(printing, score) {
-    return [
-        score,
-        printing.id,
-        printing.printingId,
-        printing.artist,
-        printing.setCode,
-        printing.collectorNumber,
-        printing.rarity,
-        printing.releasedAt,
-        Number(printing.isCrossover),
-        Number(printing.isBorderless),
-        printing.images.map(packImageSet)
-    ];
+export function packSummary({ printingId, collectorNumber, rarity, images }) {
+    return [printingId, collectorNumber, rarity, images.map((imageSet) => packImageSet(imageSet, printingId))];
 }
 
-function unpackPrinting(row, setsByCode) {
-    const [score, id, printingId, artist, setCode, collectorNumber, rarity, releasedAt, ...appearance] = row;
-    const [isCrossover, isBorderless, images] = appearance;
+export function packDetails({ id, artist, setCode, releasedAt, isCrossover, isBorderless }, score) {
+    return [id, artist, setCode, releasedAt, Number(isCrossover), Number(isBorderless), score];
+}
+
+function unpackPrinting([summary, details], setsByCode) {
+    const [printingId, collectorNumber, rarity, images] = summary;
+    const [id, artist, setCode, releasedAt, isCrossover, isBorderless, score] = details;
     const printing = {
         id,
         printingId,
@@ -55,13 +50,18 @@ function unpackPrinting(row, setsByCode) {
         isCrossover: Boolean(isCrossover),
         isBorderless: Boolean(isBorderless),
         isUser: false,
-        images: images.map(unpackImageSet)
+        images: images.map((imageSet) => unpackImageSet(imageSet, printingId))
     };
     return { score, printing };
 }
 
 function compareNewestFirst({ printing: first }, { printing: second }) {
     return compareValues(second.releasedAt, first.releasedAt) || compareValues(first.printingId, second.printingId);
+}
+
+/** Returns the JSON text of the rows that unpackPrintings reads, from the entries of createRecordCollector. */
+export function serializePrintingRows(entries) {
+    return `[${entries.map(({ summaryJson, detailsJson }) => `[${summaryJson},${detailsJson}]`).join(',')}]`;
 }
 
 /** Returns the `printings` and `artworks` of a Card. */
@@ -72,35 +72,24 @@ export function unpackPrintings(rows, setsByCode) {
     return { printings, artworks: selectArtworks(entries.map(({ printing }) => printing)) };
 }
 
-export function packSetCard(definition, printing, { isBasicLand, hasBoosterFlag }) {
-    return [
-        definition.id,
-        printing.printingId,
-        definition.name,
-        printing.collectorNumber,
-        printing.rarity,
-        Number(isBasicLand),
-        Number(hasBoosterFlag),
-        printing.images.length > 0 ? packImageSet(printing.images[0]) : null
-    ];
+/** Returns the JSON text of the row that unpackSetCard reads. */
+export function serializeSetRow({ card, summaryJson }, isInBooster) {
+    const { id, name } = card.definition;
+    return `[${summaryJson},${JSON.stringify([id, name, Number(card.isBasicLand), Number(isInBooster)])}]`;
 }
 
-/** @returns {import('Domain/Cards/types').SetCard[]} In collector number order. */
-export function unpackSetCards({ rows, hasFlaggedSpells, hasFlaggedBasicLands }) {
-    return rows
-        .map(([cardId, printingId, name, collectorNumber, rarity, isBasicLand, hasBoosterFlag, image]) => ({
-            sortKey: collectorNumber.replace(/\d+/, (digits) => digits.padStart(6, '0')),
-            setCard: {
-                cardId,
-                printingId,
-                name,
-                collectorNumber,
-                rarity,
-                thumbnail: unpackImageSet(image)?.small ?? null,
-                isBasicLand: Boolean(isBasicLand),
-                isInBooster: Boolean(hasBoosterFlag) || !(isBasicLand ? hasFlaggedBasicLands : hasFlaggedSpells)
-            }
-        }))
-        .sort((first, second) => compareValues(first.sortKey, second.sortKey))
-        .map(({ setCard }) => setCard);
+/** @returns {import('Domain/Cards/types').SetCard} */
+export function unpackSetCard([summary, membership]) {
+    const [printingId, collectorNumber, rarity, images] = summary;
+    const [cardId, name, isBasicLand, isInBooster] = membership;
+    return {
+        cardId,
+        printingId,
+        name,
+        collectorNumber,
+        rarity,
+        thumbnail: unpackImageSet(images[0], printingId)?.small ?? null,
+        isBasicLand: Boolean(isBasicLand),
+        isInBooster: Boolean(isInBooster)
+    };
 }

@@ -5,9 +5,9 @@ const NON_CARD_LAYOUTS = ['art_series', 'front_card'];
 const TOKEN_LAYOUTS = ['token', 'double_faced_token', 'emblem'];
 const TOKEN_TYPE_PATTERN = /^(Token|Emblem|Dungeon)\b/;
 
-/** Inserts have the type "Card". Those of token sets are game helpers, unless they stand in for another card. */
+/** Inserts have the type "Card". Those of token sets are game helpers, except card backs and substitutes. */
 const INSERT_TYPE = 'Card';
-const PLACEHOLDER_NAME_PATTERN = /Checklist|Substitute Card|Punchcard/;
+const PLACEHOLDER_NAME_PATTERN = /Checklist|Substitute Card|Punchcard|^Wanted!$/;
 
 /** Helpers that have a creature type, or that are also printed outside token sets. */
 const HELPER_NAMES = new Set([
@@ -33,9 +33,14 @@ const SELF_REFERENCE_PATTERN = /\bthis (artifact|aura|creature|enchantment|equip
  * @property {object[]} sources The faces of the record that belong to the card, or the record itself.
  */
 
+/** Some tokens repeat their illustration on the back, without types or rules. */
+function isFullArtBack({ card_faces: faces }, source) {
+    return source === faces?.[1] && source.name === faces[0].name && source.type_line === 'Token';
+}
+
 function isTokenSource(record, source) {
     const typeLine = source.type_line ?? record.type_line;
-    if (TOKEN_TYPE_PATTERN.test(typeLine)) return true;
+    if (TOKEN_TYPE_PATTERN.test(typeLine)) return !isFullArtBack(record, source);
     const isInsert = typeLine === INSERT_TYPE;
     if (isInsert && record.set_type === 'token') return !PLACEHOLDER_NAME_PATTERN.test(source.name);
     return (isInsert || TOKEN_LAYOUTS.includes(record.layout)) && HELPER_NAMES.has(source.name);

@@ -80,6 +80,11 @@ export function isRegularPrinting(record) {
     return !record.digital && !isNovelty;
 }
 
+/** True for a digital variant of a paper card, whose name is that card's with the prefix "A-". */
+export function isRebalanced(record) {
+    return hasPromoType(record, 'rebalanced') && record.name.startsWith('A-');
+}
+
 export function isMomirCreature(record, definition) {
     const isMeldResult = record.all_parts?.some(
         ({ component, name }) => component === 'meld_result' && name === definition.name

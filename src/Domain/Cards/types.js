@@ -51,7 +51,7 @@
  * @property {ImageSource | null} thumbnail
  * @property {boolean} isCustom
  *
- * @typedef {object} CardList Every card that is not a token, as parallel arrays in name order.
+ * @typedef {object} CardList Every card except tokens and digital "A-" variants, as parallel arrays in name order.
  * @property {string[]} ids
  * @property {string[]} names
  * @property {string[]} searchNames The `normalizeText` form of each name.
@@ -71,7 +71,7 @@
  * @property {number} cardCount The number of distinct cards.
  * @property {Record<string, number>} boosterCounts Distinct booster card names per rarity, and under 'basicLand'.
  *
- * @typedef {object} SetCard One printing in a set.
+ * @typedef {object} SetCard One printing in a set. A set lists them in collector number order.
  * @property {string} cardId
  * @property {string} printingId
  * @property {string} name
