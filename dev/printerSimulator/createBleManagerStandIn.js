@@ -42,7 +42,7 @@ export function createBleManagerStandIn({ printers, faults, scheduleEvent }) {
     let scanListener = null;
 
     const waitForRadio = (durationMs) => new Promise((resolve) => scheduleEvent(resolve, durationMs));
-    const isSwitchedOn = ({ printer }) => !printer || !faults.isPoweredOff;
+    const isSwitchedOn = ({ model }) => model.isAlwaysOn || !faults.isPoweredOff;
     const describeDevice = ({ model, mtu = 23 }) => ({ id: model.deviceId, name: model.name, localName: null, mtu });
 
     function assertPoweredOn() {

@@ -78,6 +78,6 @@ export const PRINTER_MODELS = [
 /** Devices that a scan also finds. */
 export const OTHER_BLE_DEVICES = [
     { name: 'MX10', deviceId: '02:00:00:00:AE:30', services: [createService('ae30', 'ae01', 'ae02')] },
-    { name: 'Kitchen Speaker', deviceId: '02:00:00:00:0F:01', services: [] },
-    { name: null, deviceId: '02:00:00:00:0F:02', services: [] }
+    { name: 'Kitchen Speaker', deviceId: '02:00:00:00:0F:01', services: [], isAlwaysOn: true },
+    { name: null, deviceId: '02:00:00:00:0F:02', services: [], isAlwaysOn: true }
 ];

@@ -13,6 +13,7 @@ export { Icon } from './Components/Icon';
 export { IconButton } from './Components/IconButton';
 export { IconTile } from './Components/IconTile';
 export { InputBox } from './Components/InputBox';
+export { LabeledChoice } from './Components/LabeledChoice';
 export { ListPanel } from './Components/ListPanel';
 export { ListRow } from './Components/ListRow';
 export { LoadingState } from './Components/LoadingState';

@@ -2,6 +2,7 @@ export { CardDataGate } from './Widgets/CardDataGate';
 export { CardDataProgress } from './Widgets/CardDataProgress';
 export { CardDataSettings } from './Widgets/CardDataSettings';
 export { CardImage } from './Widgets/CardImage';
+export { PaperChoices } from './Widgets/PaperChoices';
 export { PrintPreview } from './Widgets/PrintPreview';
 export { PrintProgress } from './Widgets/PrintProgress';
 export { PrinterErrorBanner } from './Widgets/PrinterErrorBanner';

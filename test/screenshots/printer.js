@@ -26,6 +26,13 @@ async function connectUntilText(app, addressText, expectedText, faults) {
 }
 
 export default {
+    async settingsPanel(app, captureScreenshot) {
+        await app.openPage('Settings');
+        await app.page.getByTestId('print-preview').getByRole('img').first().waitFor();
+        await app.findText('Ready').waitFor();
+        await captureScreenshot();
+    },
+
     async paired(app, captureScreenshot) {
         await app.openPage('PrinterSetup');
         await app.findText('Ready').waitFor();
@@ -46,6 +53,11 @@ export default {
 
     async scanning(app, captureScreenshot) {
         await scanUntilText(app, 'Show 1 other device');
+        await captureScreenshot();
+    },
+
+    async nothingFound(app, captureScreenshot) {
+        await scanUntilText(app, 'No printers found', { isPoweredOff: true });
         await captureScreenshot();
     },
 

@@ -27,6 +27,12 @@ export function createPrinterSession({ link, printer, deviceState, clock }) {
         deviceState.saveState({ supportedReplyKinds: [...deviceState.getState().supportedReplyKinds, replyKind] });
     }
 
+    /** A reply that comes after its query's timeout still shows that the printer implements the query. */
+    function recordQueryReply({ kind }) {
+        const queries = [...protocol.statusQueries, protocol.sequentialQuery];
+        if (queries.some(({ replyKind }) => replyKind === kind)) recordSupportedReply(kind);
+    }
+
     /** Rejects with the fault that the reply reports, if any. */
     async function runQuery(query, timeoutMs) {
         const isSupported = isReplySupported(query.replyKind);
@@ -41,7 +47,6 @@ export function createPrinterSession({ link, printer, deviceState, clock }) {
             unansweredReplyKinds.add(query.replyKind);
             return;
         }
-        recordSupportedReply(query.replyKind);
         const errorCode = query.getErrorCode(reply.value);
         if (errorCode) throw createPrinterError(errorCode);
     }
@@ -109,6 +114,8 @@ export function createPrinterSession({ link, printer, deviceState, clock }) {
         }
         deviceState.saveState({ needsResynchronization: false });
     }
+
+    replyReader.subscribeToReplies(recordQueryReply);
 
     return { link, preparePrinter, printRasters };
 }

@@ -145,6 +145,21 @@ describe('pairing', () => {
         expect(manager.store.getState()).toMatchObject({ printer, connectionStatus: 'failed', errorCode: 'paperOut' });
     });
 
+    it('checks the paper of a printer that was too busy to reply in time while it was paired', async () => {
+        const faults = { dropAfterByteCount: 20000 };
+        const { manager, clock, printer, printCard, simulator } = await createPrinterFixture({
+            profileId: 'phomemo-203',
+            faults
+        });
+        await printCard();
+        await clock.runUntilSettled(manager.connectPrinter(printer));
+        await clock.advanceTime(20000);
+
+        simulator.setFaults({ isPaperOut: true });
+
+        expect(await printCard()).toBe('paperOut');
+    });
+
     it('finishes the current card when the printer is forgotten', async () => {
         const { manager, clock, raster, countCleanPrints } = await createPrinterFixture();
         const job = manager.printRasters([raster]);

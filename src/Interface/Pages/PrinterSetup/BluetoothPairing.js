@@ -1,4 +1,6 @@
 import BluetoothSearching from 'lucide-react-native/icons/bluetooth-searching';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -6,7 +8,7 @@ import { View } from 'react-native';
 import { DeviceRow } from './DeviceRow';
 import { ProgressRow } from './ProgressRow';
 import { useManagers, useManagerState } from 'App/AppContext';
-import { Button, Panel, Section, Text } from 'Interface/Components';
+import { Button, ListRow, Panel, Section, Text } from 'Interface/Components';
 import { PrinterErrorBanner } from 'Interface/Widgets';
 
 export function BluetoothPairing({ pairing }) {
@@ -37,20 +39,6 @@ export function BluetoothPairing({ pairing }) {
                         </Text>
                     </View>
                 )}
-                {shownDevices.length > 0 && (
-                    <View>
-                        {shownDevices.map((device) => (
-                            <DeviceRow key={device.address} device={device} pairing={pairing} />
-                        ))}
-                    </View>
-                )}
-                {!areOthersShown && otherDevices.length > 0 && (
-                    <Button
-                        variant='plain'
-                        label={t('printer.scan.showOthers', { count: otherDevices.length })}
-                        onPress={() => setAreOthersShown(true)}
-                    />
-                )}
                 {status === 'scanning' ? (
                     <ProgressRow label={t('printer.scan.scanning')} />
                 ) : (
@@ -61,6 +49,21 @@ export function BluetoothPairing({ pairing }) {
                         isDisabled={pairing.isBusy}
                         onPress={startScan}
                     />
+                )}
+                {devices.length > 0 && (
+                    <View>
+                        {shownDevices.map((device) => (
+                            <DeviceRow key={device.address} device={device} pairing={pairing} />
+                        ))}
+                        {shownDevices.length < devices.length && (
+                            <ListRow
+                                icon={Ellipsis}
+                                title={t('printer.scan.showOthers', { count: otherDevices.length })}
+                                trailingIcon={ChevronDown}
+                                onPress={() => setAreOthersShown(true)}
+                            />
+                        )}
+                    </View>
                 )}
             </Panel>
         </Section>

@@ -6,7 +6,7 @@ import { View } from 'react-native';
 import { useManagers, useManagerState } from 'App/AppContext';
 import { PRINTER_PROFILES } from 'Domain/Printing/profiles';
 import { Button, ListRow, Panel, Section } from 'Interface/Components';
-import { PrinterErrorBanner, PrinterSummary } from 'Interface/Widgets';
+import { PaperChoices, PrinterErrorBanner, PrinterSummary, TestPrintButton } from 'Interface/Widgets';
 
 export function PairedPrinter({ printer, pairing }) {
     const { t } = useTranslation();
@@ -50,6 +50,7 @@ export function PairedPrinter({ printer, pairing }) {
             )}
             <Panel>
                 <PrinterSummary />
+                <PaperChoices printer={printer} />
                 <View>
                     <ListRow
                         icon={Tag}
@@ -69,6 +70,7 @@ export function PairedPrinter({ printer, pairing }) {
                         />
                     )}
                 </View>
+                <TestPrintButton label={t('printer.settings.testPrint')} />
                 <Button
                     variant='danger'
                     label={t('printer.forget.action')}

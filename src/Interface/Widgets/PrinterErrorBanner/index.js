@@ -4,7 +4,8 @@ import { useAdapters, useManagers } from 'App/AppContext';
 import { PRINTER_ERROR_CODES } from 'Domain/Printing/printerErrors';
 import { Banner } from 'Interface/Components';
 
-const SYSTEM_SETTINGS_CODES = ['bluetoothOff', 'bluetoothDenied', 'localNetworkDenied', 'locationOff'];
+const PERMISSION_CODES = ['bluetoothDenied', 'localNetworkDenied'];
+const SERVICE_NAMES_BY_CODE = { bluetoothOff: 'bluetooth', locationOff: 'location' };
 
 /** Names the cause of `errorCode` and what to do. `onRetry` is offered when no settings page resolves the cause. */
 export function PrinterErrorBanner({ errorCode, onRetry }) {
@@ -14,7 +15,14 @@ export function PrinterErrorBanner({ errorCode, onRetry }) {
     const code = PRINTER_ERROR_CODES.includes(errorCode) ? errorCode : 'unknown';
 
     function getAction() {
-        if (SYSTEM_SETTINGS_CODES.includes(code)) {
+        const serviceName = SERVICE_NAMES_BY_CODE[code];
+        if (serviceName) {
+            return {
+                label: t('printer.openSystemSettings'),
+                onPress: () => permissions.openServiceSettings(serviceName)
+            };
+        }
+        if (PERMISSION_CODES.includes(code)) {
             return { label: t('printer.openSystemSettings'), onPress: permissions.openSystemSettings };
         }
         if (code === 'noPrinter') {

@@ -2,14 +2,13 @@ import ALargeSmall from 'lucide-react-native/icons/a-large-small';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useTranslation } from 'react-i18next';
 
-import { LabeledChoice } from './LabeledChoice';
-import { PaperChoices } from './PaperChoices';
+import { PaperChoices } from '../PaperChoices';
 import { PrinterSummary } from '../PrinterSummary';
 import { PrintPreview } from '../PrintPreview';
 import { TestPrintButton } from '../TestPrintButton';
 import { useManagers, useManagerState } from 'App/AppContext';
 import { DITHER_STRENGTHS } from 'Constants/settings';
-import { Icon, Panel, SwitchRow } from 'Interface/Components';
+import { Icon, LabeledChoice, Panel, SwitchRow } from 'Interface/Components';
 import { Touchable } from 'Interface/Primitives';
 
 const SAMPLE_CONTENT = { type: 'sample' };

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
-import { LabeledChoice } from './LabeledChoice';
 import { useManagers } from 'App/AppContext';
 import { CUT_SIZES, PRINTER_PROFILES } from 'Domain/Printing/profiles';
+import { LabeledChoice } from 'Interface/Components';
 
 /** The paper width and the cut size, each where `printer` offers a choice. */
 export function PaperChoices({ printer }) {

@@ -1,7 +1,8 @@
 import { View } from 'react-native';
 
 import styles from './style';
-import { SegmentedControl, Text } from 'Interface/Components';
+import { SegmentedControl } from '../SegmentedControl';
+import { Text } from '../Text';
 
 /** A SegmentedControl below its visible label. */
 export function LabeledChoice({ label, ...controlProps }) {
