@@ -1,21 +1,22 @@
 import { COMMAND_PHRASES, findExactCommand } from './Grammar/commands';
 import { findNumberRun, parseNumber } from './Grammar/numberWords';
-import { readAsName } from './Grammar/readings';
 import { isTableTalk } from './Grammar/tableTalk';
 import { matchExactName } from './Matching/findExactMatch';
-import { rankTerms } from './Matching/rankTerms';
+import { listPlainQueries } from './Matching/listQueries';
+import { getCertainty, rankTerms } from './Matching/rankTerms';
+import { poolNgrams } from './Search/ngrams';
 
-const SHORTLIST_SIZE = 6;
-const MIN_SCORE = 0.85;
-const MIN_TABLE_TALK_SCORE = 1.1;
+const SHORTLIST_SIZE = 4;
+const MIN_CERTAINTY = 0.67;
+const MIN_TABLE_TALK_CERTAINTY = 0.8;
 const MIN_MARGIN = 0.02;
 
 /** Returns the `{ command, argument }` of the first Phrasing that is one. A longer or forced card name wins over it. */
 export function matchExactCommand(phrasings, vocabulary) {
     for (const phrasing of phrasings) {
         const command = findExactCommand(phrasing.text);
-        if (command && !phrasing.isForced) return command;
-        if (matchExactName(phrasing, vocabulary)) return null;
+        if (command && !phrasing.isForced && !phrasing.isCardPreferred) return command;
+        if (matchExactName([phrasing], vocabulary)) return null;
         if (command) return command;
     }
     return null;
@@ -29,19 +30,22 @@ function readCommand({ term, query, score }) {
     return { command, argument: run ? parseNumber(words.slice(run.start, run.end)) : argument, score };
 }
 
+/** Table talk counts only when it starts like the command: "roll be six" does, and "I rolled a six" does not. */
+function isCertain(rankedTerm, queriesByHypothesis) {
+    const heardText = queriesByHypothesis[0][0].phrase.text;
+    const certainty = getCertainty(rankedTerm, queriesByHypothesis.length);
+    if (!isTableTalk(heardText)) return certainty >= MIN_CERTAINTY;
+    return certainty >= MIN_TABLE_TALK_CERTAINTY && heardText.split(' ')[0] === rankedTerm.term.text.split(' ')[0];
+}
+
 /** Returns the `{ command, argument, score }` that the utterance sounds like beyond doubt, or null. */
 export function matchSimilarCommand({ phrasingsByHypothesis, encodePhrase }, { commandIndex }) {
-    const queriesByHypothesis = phrasingsByHypothesis.map((phrasings) =>
-        [...new Set([phrasings[0], phrasings[phrasings.length - 1]])].map((phrasing) => ({
-            reading: readAsName(phrasing),
-            phrase: encodePhrase(phrasing.text)
-        }))
-    );
-    const phrases = queriesByHypothesis.flat().map(({ phrase }) => phrase);
-    const terms = commandIndex.findSimilarTerms(phrases, SHORTLIST_SIZE);
-    const [best, ...others] = rankTerms(terms, queriesByHypothesis).map(readCommand);
-    if (!best || best.score < (isTableTalk(phrases[0].text) ? MIN_TABLE_TALK_SCORE : MIN_SCORE)) return null;
+    const queriesByHypothesis = phrasingsByHypothesis.map((phrasings) => listPlainQueries(phrasings, encodePhrase));
+    const ngramPool = poolNgrams(queriesByHypothesis.flat().map(({ phrase }) => phrase));
+    const rankedTerms = rankTerms(commandIndex.findSimilarTerms(ngramPool, SHORTLIST_SIZE), queriesByHypothesis);
+    if (rankedTerms.length === 0 || !isCertain(rankedTerms[0], queriesByHypothesis)) return null;
 
+    const [best, ...others] = rankedTerms.map(readCommand);
     const rival = others.find(({ command, argument }) => command !== best.command || argument !== best.argument);
     return rival && best.score - rival.score < MIN_MARGIN ? null : best;
 }

@@ -1,6 +1,5 @@
 import { removeSpaces } from './Grammar/spokenText';
 import { MAX_POPULARITY, ROW_FLAGS } from './Search/buildPhraseIndex';
-import { getTrigrams } from './Search/trigrams';
 
 /**
  * @typedef {object} TermFields
@@ -10,7 +9,8 @@ import { getTrigrams } from './Search/trigrams';
  * @typedef {import('./Search/phrase').Phrase & TermFields} Term A spoken name and everything that it names.
  */
 
-const POPULARITY_WEIGHT = 0.002;
+const POPULARITY_WEIGHT = 0.0028;
+const MIN_OVERLAP_SHARE = 0.1;
 
 /** Keeps the `limit` row indexes with the highest scores, best first. `addRow` returns the score to beat. */
 function createRanking(limit) {
@@ -31,25 +31,35 @@ function createRanking(limit) {
     return { rowIndexes, addRow };
 }
 
+function addOverlap(overlaps, gaps, weight, minOverlap, rowIndexes) {
+    const qualifyingLimit = minOverlap + weight;
+    let rowIndex = 0;
+    for (let index = 0, gapCount = gaps.length; index < gapCount; index++) {
+        rowIndex += gaps[index];
+        const overlap = (overlaps[rowIndex] += weight);
+        if (overlap >= minOverlap && overlap < qualifyingLimit) rowIndexes.push(rowIndex);
+    }
+}
+
 /** Opens the result of buildNameIndex or buildPhraseIndex. Every search returns Terms. */
-export function openNameIndex({ ids, texts, phonemes, popularities, flags, trigramCounts, trigrams, postingLists }) {
+export function openNameIndex({ ids, texts, phonemes, popularities, flags, ngramCounts, ngrams, postingLists }) {
     const rowCount = ids.length;
-    const postingListByTrigram = new Map(trigrams.map((trigram, index) => [trigram, postingLists[index]]));
-    const gapsByTrigram = new Map();
-    const overlaps = new Array(rowCount).fill(0);
+    const postingListByNgram = new Map(ngrams.map((ngram, index) => [ngram, postingLists[index]]));
+    const gapsByNgram = new Map();
+    const overlaps = new Uint16Array(rowCount);
 
     function getKey(rowIndex) {
         return removeSpaces(texts[rowIndex]);
     }
 
-    function getGaps(trigram) {
-        if (!gapsByTrigram.has(trigram)) {
-            gapsByTrigram.set(trigram, JSON.parse(postingListByTrigram.get(trigram) ?? '[]'));
+    function getGaps(ngram) {
+        if (!gapsByNgram.has(ngram)) {
+            gapsByNgram.set(ngram, JSON.parse(postingListByNgram.get(ngram) ?? '[]'));
         }
-        return gapsByTrigram.get(trigram);
+        return gapsByNgram.get(ngram);
     }
 
-    /** Only the first row of a key has trigrams, so the rows without any belong to the preceding term. */
+    /** Only the first row of a key has n-grams, so the rows without any belong to the preceding term. */
     function readTerm(firstRowIndex) {
         const entries = [];
         let rowIndex = firstRowIndex;
@@ -61,7 +71,7 @@ export function openNameIndex({ ids, texts, phonemes, popularities, flags, trigr
                 isSuggestionOnly: (flags[rowIndex] & ROW_FLAGS.suggestionOnly) !== 0
             });
             rowIndex++;
-        } while (trigramCounts[rowIndex] === 0);
+        } while (ngramCounts[rowIndex] === 0);
         return {
             text: texts[firstRowIndex],
             key: getKey(firstRowIndex),
@@ -94,48 +104,32 @@ export function openNameIndex({ ids, texts, phonemes, popularities, flags, trigr
         const endRowIndex = findLowerBound(`${prefix}\uffff`);
         let minScore = -1;
         for (let rowIndex = findLowerBound(prefix); rowIndex < endRowIndex; rowIndex++) {
-            if (trigramCounts[rowIndex] > 0 && popularities[rowIndex] > minScore) {
+            if (ngramCounts[rowIndex] > 0 && popularities[rowIndex] > minScore) {
                 minScore = ranking.addRow(rowIndex, popularities[rowIndex]);
             }
         }
         return ranking.rowIndexes.map(readTerm);
     }
 
-    function addOverlap(gaps, weight, touchedRowIndexes) {
-        let rowIndex = 0;
-        for (let index = 0, gapCount = gaps.length; index < gapCount; index++) {
-            rowIndex += gaps[index];
-            const overlap = overlaps[rowIndex];
-            if (overlap === 0) touchedRowIndexes.push(rowIndex);
-            overlaps[rowIndex] = overlap + weight;
-        }
+    /** Sums in `overlaps` the weights of the n-grams that each row holds. Returns the rows that reach `minOverlap`. */
+    function countOverlaps(weightByNgram, minOverlap) {
+        const rowIndexes = [];
+        overlaps.fill(0);
+        weightByNgram.forEach((weight, ngram) => addOverlap(overlaps, getGaps(ngram), weight, minOverlap, rowIndexes));
+        return rowIndexes;
     }
 
-    /** Returns `limit` terms by popularity and mean Dice coefficient with `phrases`, reading each posting list once. */
-    function findSimilarTerms(phrases, limit) {
-        const weightByTrigram = new Map();
-        const share = 1 / phrases.length;
-        phrases.forEach((phrase) =>
-            getTrigrams(phrase).forEach((trigram) =>
-                weightByTrigram.set(trigram, (weightByTrigram.get(trigram) ?? 0) + share)
-            )
-        );
-
-        const touchedRowIndexes = [];
-        let totalWeight = 0;
-        weightByTrigram.forEach((weight, trigram) => {
-            addOverlap(getGaps(trigram), weight, touchedRowIndexes);
-            totalWeight += weight;
-        });
-
+    /** Returns `limit` terms by popularity and mean Dice coefficient with the phrases of an NgramPool. */
+    function findSimilarTerms({ weightByNgram, totalWeight, phraseCount }, limit) {
+        const minOverlap = Math.max(1, MIN_OVERLAP_SHARE * totalWeight);
+        const rowIndexes = countOverlaps(weightByNgram, minOverlap);
         const ranking = createRanking(limit);
         let minScore = -1;
-        for (let index = 0, count = touchedRowIndexes.length; index < count; index++) {
-            const rowIndex = touchedRowIndexes[index];
-            const similarity = (2 * overlaps[rowIndex]) / (totalWeight + trigramCounts[rowIndex]);
+        for (let index = 0, count = rowIndexes.length; index < count; index++) {
+            const rowIndex = rowIndexes[index];
+            const similarity = (2 * overlaps[rowIndex]) / (totalWeight + phraseCount * ngramCounts[rowIndex]);
             const score = similarity + POPULARITY_WEIGHT * popularities[rowIndex];
             if (score > minScore) minScore = ranking.addRow(rowIndex, score);
-            overlaps[rowIndex] = 0;
         }
         return ranking.rowIndexes.map(readTerm);
     }

@@ -11,23 +11,25 @@ import { mapInSteps } from 'Utils/timeSlicing';
  * @property {object} descriptionIndex Token descriptions, such as "2 2 drake with flying".
  * @property {object} commandIndex Its ids are indexes into COMMAND_PHRASES.
  * @property {Map<string, object>} tokenById The searchable fields of each token.
+ * @property {Set<string>} tokenWords The words of every token's name and type line.
  * @property {Set<string>} knownStats
  * @property {Set<string>} knownKeywords
  */
 
 const TOKENS_PER_STEP = 50;
 
-function createSearchableToken({ id, face, makerCount, isCustom }) {
+function createSearchableToken({ id, face, kinds, makerCount, isCustom }) {
     const name = normalizeSpeech(face.name);
     return {
         id,
         name,
-        words: new Set(`${name} ${normalizeSpeech(face.typeLine)}`.split(' ')),
+        words: `${name} ${normalizeSpeech(face.typeLine)}`.split(' '),
         stats: face.power === null ? null : `${face.power}/${face.toughness}`,
         colors: face.colors,
         keywords: face.keywords.map((keyword) => removeSpaces(normalizeSpeech(keyword))),
         makerCount,
         isCustom,
+        isPermanent: !kinds.includes('other') && !kinds.includes('emblem'),
         popularity: isCustom ? MAX_POPULARITY : getTokenPopularity(makerCount)
     };
 }
@@ -69,6 +71,7 @@ export function* buildVocabulary(nameIndex, tokenSummaries) {
         descriptionIndex: openNameIndex(yield* buildPhraseIndex(tokens, listDescriptionRows)),
         commandIndex: openNameIndex(yield* buildPhraseIndex([...COMMAND_PHRASES.entries()], listCommandRows)),
         tokenById: new Map(tokens.map((token) => [token.id, token])),
+        tokenWords: new Set(tokens.flatMap((token) => token.words)),
         knownStats: new Set(tokens.map((token) => token.stats)),
         knownKeywords: new Set(keywords)
     };

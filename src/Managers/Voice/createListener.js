@@ -1,10 +1,10 @@
 /** A press that is cancelled before this time is a tap, which must not ask for permission or report a problem. */
-const HOLD_CONFIRMATION_MS = 400;
+const HOLD_CONFIRMATION_MS = 350;
 
 export const IDLE_LISTENER_STATE = { isListening: false, isRecognizing: false, partialText: '' };
 
 function createSession(clock) {
-    const session = { isReleased: false, isCancelled: false, partialText: '' };
+    const session = { isHeld: true, isCancelled: false, partialText: '' };
     session.holdConfirmation = new Promise((resolve) => {
         session.confirmHold = resolve;
         clock.setTimeout(() => resolve(true), HOLD_CONFIRMATION_MS);
@@ -26,13 +26,14 @@ export function createListener({ adapters, store, getPhraseHints, onHypotheses, 
         store.setState(IDLE_LISTENER_STATE);
     }
 
-    /** The system's prompt takes the touch away, so the player holds the microphone again afterwards. */
-    async function requestPermission(session) {
-        if (!(await session.holdConfirmation)) return;
-        endSession(session);
+    /** Resolves whether `session` can listen. The system's prompt usually ends the press, and so the session. */
+    async function obtainPermission(session) {
+        if ((await permissions.checkPermission('microphone')) === 'granted') return true;
+        if (!(await session.holdConfirmation)) return false;
         const status = await permissions.requestPermission('microphone');
-        if (status === 'granted') onPermissionGranted();
-        else onProblem(status === 'unavailable' ? 'unavailable' : 'permissionDenied');
+        if (status !== 'granted') onProblem(status === 'unavailable' ? 'unavailable' : 'permissionDenied');
+        else if (!session.isHeld) onPermissionGranted();
+        return status === 'granted' && session.isHeld;
     }
 
     async function recognizeHypotheses(session) {
@@ -51,11 +52,8 @@ export function createListener({ adapters, store, getPhraseHints, onHypotheses, 
     /** Resolves with the hypotheses, or null when the session has nothing to interpret. */
     async function runSession(session) {
         try {
-            if ((await permissions.checkPermission('microphone')) !== 'granted') {
-                await requestPermission(session);
-                return null;
-            }
-            const hypotheses = session.isReleased || session.isCancelled ? [] : await recognizeHypotheses(session);
+            if (!(await obtainPermission(session))) return null;
+            const hypotheses = session.isHeld ? await recognizeHypotheses(session) : [];
             return session.isCancelled ? null : hypotheses;
         } catch (error) {
             if (await session.holdConfirmation) onProblem(error.code);
@@ -76,7 +74,7 @@ export function createListener({ adapters, store, getPhraseHints, onHypotheses, 
 
     function stopListening() {
         if (!store.getState().isListening) return;
-        currentSession.isReleased = true;
+        currentSession.isHeld = false;
         currentSession.confirmHold(true);
         store.setState({ isListening: false });
         speechRecognizer.stopRecognition();
@@ -84,6 +82,7 @@ export function createListener({ adapters, store, getPhraseHints, onHypotheses, 
 
     function cancelListening() {
         if (!store.getState().isListening) return;
+        currentSession.isHeld = false;
         currentSession.isCancelled = true;
         currentSession.confirmHold(false);
         endSession(currentSession);

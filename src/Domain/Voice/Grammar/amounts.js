@@ -1,4 +1,5 @@
 import { findNumberRun, parseNumber, replaceHomophone } from './numberWords';
+import { applyRules } from './spokenText';
 
 /**
  * @typedef {object} Amount One interpretation of the numbers in a request.
@@ -16,8 +17,13 @@ const NUMBER_FORMAT_RULES = [
     [/\bhundred and /, 'hundred '],
     [new RegExp(`\\b(${NUMBER}) (?:x|by|slash|over) (?=${NUMBER}\\b(?! ${NUMBER}\\b))`), '$1 '],
     [new RegExp(`^(.+) (?:x|times) (${NUMBER})$`), '$2 $1'],
+    [/^x (\d+) /, '$1 '],
     [/^(\S+) (?:x|more|copies of|copy of) /, '$1 ']
 ];
+
+function listWords(text) {
+    return applyRules(text, NUMBER_FORMAT_RULES).split(' ');
+}
 
 /** Joined digits, such as "22" or "1010", are split only into a power and toughness in the Set `knownStats`. */
 function splitStats(digits, knownStats) {
@@ -36,7 +42,7 @@ function parseStats(numberWords, knownStats) {
 
 /** Recognizers write "three two two" as "322" or "32/2". A round hundred is a quantity, never 0/0. */
 function parseJoinedQuantityAndStats(numberWords, knownStats) {
-    const [, quantity, digits] = /^([2-9])(?!00)(\d\d)$/.exec(numberWords.join('')) ?? [];
+    const [, quantity, digits] = /^([2-9]|10)(?!00)(\d\d)$/.exec(numberWords.join('')) ?? [];
     const stats = digits && splitStats(digits, knownStats);
     return stats ? [{ quantity: Number(quantity), stats }] : [];
 }
@@ -67,7 +73,7 @@ function addInnerStats(amount, knownStats) {
  * @returns {Amount[]}
  */
 export function listAmounts({ text, hasPluralSuffix }, knownStats) {
-    const words = NUMBER_FORMAT_RULES.reduce((result, rule) => result.replace(...rule), text).split(' ');
+    const words = listWords(text);
     const numberWords = words.map(replaceHomophone);
     const run = findNumberRun(numberWords);
     if (run?.start !== 0) return [addInnerStats({ quantity: null, stats: null, words }, knownStats)];
@@ -78,4 +84,11 @@ export function listAmounts({ text, hasPluralSuffix }, knownStats) {
     );
     const isPlural = hasPluralSuffix || otherWords.some((word) => /..[^su]s$/.test(word));
     return isPlural ? amounts.reverse() : amounts;
+}
+
+/** Returns the Amount of a request whose name also starts with a number, as in "two Three Visits", or null. */
+export function findAmountBeforeNumber({ text }) {
+    const [firstWord, ...words] = listWords(text);
+    const quantity = parseNumber([firstWord]);
+    return quantity !== null && findNumberRun(words)?.start === 0 ? { quantity, stats: null, words } : null;
 }

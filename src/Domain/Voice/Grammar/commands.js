@@ -1,4 +1,5 @@
 import { findNumberRun, parseNumber, replaceHomophone } from './numberWords';
+import { applyRules } from './spokenText';
 import { DIE_SIDE_COUNTS } from 'Domain/Dice/dice';
 import { PLAYER_COUNTS } from 'Domain/Game/game';
 import { MOMIR_MANA_VALUES } from 'Domain/Modes/momir';
@@ -12,7 +13,7 @@ const COMMAND_DEFINITIONS = [
     {
         command: 'setPlayerCount',
         phrases: ['# players'],
-        synonyms: ['# player', '# player game', 'players #', 'player count #', '# seats'],
+        synonyms: ['# player', '# player game', 'players #', 'players to #', 'player count #', '# seats'],
         values: PLAYER_COUNTS
     },
     {
@@ -59,16 +60,26 @@ const COMMAND_DEFINITIONS = [
     {
         command: 'repeatRequest',
         phrases: [],
-        synonyms: ['again', 'same again', 'print again', 'print it again', 'print that again']
+        synonyms: [
+            'again',
+            'same again',
+            'do it again',
+            'one more time',
+            'print again',
+            'print it again',
+            'print that again'
+        ]
     },
     { command: 'undoEvent', phrases: [], synonyms: ['undo', 'undo that'] },
     { command: 'redoEvent', phrases: [], synonyms: ['redo', 'redo that'] }
 ];
 
 const LEAD_IN_PATTERN =
-    /^(?:open(?: up)?|show(?: me)?|see|(?:go|switch|change|set(?: it)?) to|set(?: up)?|start|play|we (?:have|are)|there are|were|it) (?:my )?/;
+    /^(?:open(?: up)?|show(?: me)?|see|(?:go|switch|change|set(?: it)?) to|set(?: up)?|start|play|we (?:have|are)|there are|were|it|my) (?:my )?/;
 const SPELLING_RULES = [
     [/\b(?:ad|dee|(?:1|one) d)\b/, 'd'],
+    // Several dice form one run of numbers, which is not a valid argument.
+    [/\b(\d+|two|three) d /, 'd $1 '],
     [/\brole\b/, 'roll'],
     [/ dice\b/, ' die'],
     [/\b(?:q|cue|que)$/, 'queue'],
@@ -77,7 +88,7 @@ const SPELLING_RULES = [
 ];
 
 function listCommandWords(text) {
-    return SPELLING_RULES.reduce((result, rule) => result.replace(...rule), text).split(' ');
+    return applyRules(text, SPELLING_RULES).split(' ');
 }
 
 const DEFINITION_BY_KEY = new Map(

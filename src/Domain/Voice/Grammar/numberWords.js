@@ -10,6 +10,8 @@ const ORDINAL_WORDS = (
 const MAX_SPELLED_NUMBER = 999999;
 const DIGITS_PATTERN = /^\d+$/;
 
+// A sign belongs to its number, which parseNumber then rejects.
+const SIGN_WORDS = ['minus', 'negative'];
 const VALUE_BY_WORD = new Map([
     ...UNIT_WORDS.map((word, index) => [word, index]),
     ...TENS_WORDS.map((word, index) => [word, 20 + index * 10])
@@ -48,7 +50,9 @@ export function spellOrdinal(value) {
 
 /** Returns whether `word` is digits or a number word. Homophones such as "for" are not. */
 export function isNumberWord(word) {
-    return DIGITS_PATTERN.test(word) || VALUE_BY_WORD.has(word) || FACTOR_BY_WORD.has(word);
+    return (
+        DIGITS_PATTERN.test(word) || VALUE_BY_WORD.has(word) || FACTOR_BY_WORD.has(word) || SIGN_WORDS.includes(word)
+    );
 }
 
 /** Returns the number word that `word` sounds like, or `word` itself. */
@@ -64,7 +68,7 @@ function parseScaledNumber(words, factorWord) {
     return multiplier === null || remainder === null || remainder >= factor ? null : multiplier * factor + remainder;
 }
 
-/** Returns the single number that all of `words` spell, such as ['twenty', 'one'] or ['21'], or null. */
+/** Returns the single non-negative number that all of `words` spell, such as ['twenty', 'one'] or ['21'], or null. */
 export function parseNumber(words) {
     const factorWord = [...FACTOR_BY_WORD.keys()].find((word) => words.includes(word));
     if (factorWord) return parseScaledNumber(words, factorWord);

@@ -4,6 +4,7 @@
  * @property {boolean} isVerbatim No word was removed.
  * @property {boolean} isForced "print" was removed, so `text` names a card even if it is also a command.
  * @property {boolean} isCardPreferred A trailing "card" was removed.
+ * @property {boolean} isTokenPreferred A trailing "token" was removed.
  * @property {boolean} hasPluralSuffix A trailing "tokens" or "cards" was removed.
  */
 
@@ -43,6 +44,7 @@ function createPhrasing(text, start, end) {
         isVerbatim: end - start === text.length,
         isForced: /\bprint\b/.test(text.slice(0, start)),
         isCardPreferred: /^ cards?\b/.test(suffix),
+        isTokenPreferred: /^ tokens?\b/.test(suffix),
         hasPluralSuffix: /\b(?:tokens|cards)\b/.test(suffix)
     };
 }

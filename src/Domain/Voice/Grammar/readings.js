@@ -1,6 +1,6 @@
 import { singular as getSingular } from 'pluralize';
 
-import { listAmounts } from './amounts';
+import { findAmountBeforeNumber, listAmounts } from './amounts';
 
 /**
  * @typedef {object} Reading One interpretation of a Phrasing as a request for a card.
@@ -10,6 +10,7 @@ import { listAmounts } from './amounts';
  * @property {string | null} stats
  * @property {string[] | null} colors Empty for "colorless".
  * @property {string[]} keywords In lowercase, without spaces.
+ * @property {boolean} [isDescription] Words were taken as attributes, so only a token can match.
  */
 
 const COLORS_BY_WORD = new Map(
@@ -26,7 +27,8 @@ const KEYWORD_BY_SLANG = new Map(
         deathtoucher: 'deathtouch'
     })
 );
-const CONNECTING_WORDS = new Set('with and that which has have a creature creatures token tokens'.split(' '));
+const CONNECTING_WORDS = ['with', 'and', 'that', 'which', 'has', 'have', 'a'];
+const GENERIC_NOUNS = ['creature', 'creatures', 'token', 'tokens'];
 
 function findKeyword(word, knownKeywords) {
     return knownKeywords.has(word) ? word : KEYWORD_BY_SLANG.get(word.replace(/s$/, ''));
@@ -34,7 +36,7 @@ function findKeyword(word, knownKeywords) {
 
 /** Moves color words and keywords out of `reading.words`. Recognizers split keywords, as in "life link". */
 function extractAttributes(reading, knownKeywords) {
-    const attributes = { words: [], colors: null, keywords: [] };
+    const attributes = { words: [], colors: null, keywords: [], isDescription: true };
     for (let index = 0; index < reading.words.length; index++) {
         const word = reading.words[index];
         const wordPair = reading.words.slice(index, index + 2).join('');
@@ -46,11 +48,13 @@ function extractAttributes(reading, knownKeywords) {
             index++;
         } else if (COLORS_BY_WORD.has(word)) {
             attributes.colors = [...(attributes.colors ?? []), ...COLORS_BY_WORD.get(word)];
-        } else if (!CONNECTING_WORDS.has(word)) {
+        } else if (!GENERIC_NOUNS.includes(word)) {
             attributes.words.push(word);
         }
     }
-    return { ...reading, ...attributes };
+    const description = { ...reading, ...attributes };
+    if (!hasAttributes(description)) return description;
+    return { ...description, words: description.words.filter((word) => !CONNECTING_WORDS.includes(word)) };
 }
 
 /** Returns the Reading that takes all of `phrasing` as a name. */
@@ -64,6 +68,16 @@ export function listReadings(phrasing, { knownStats, knownKeywords }) {
         const reading = { ...readAsName(phrasing), ...amount };
         return [reading, extractAttributes(reading, knownKeywords)];
     });
+}
+
+/** Returns the Readings that are worth trying as exact names, which include an unlikely division of the numbers. */
+export function listExactReadings(phrasing, vocabulary) {
+    const amount = findAmountBeforeNumber(phrasing);
+    return [...listReadings(phrasing, vocabulary), ...(amount ? [{ ...readAsName(phrasing), ...amount }] : [])];
+}
+
+export function isVerbatimName({ phrasing, words }) {
+    return phrasing.isVerbatim && words.join(' ') === phrasing.text;
 }
 
 export function hasAttributes({ stats, colors, keywords }) {

@@ -23,6 +23,19 @@ const CONVERSATION_WORDS = `actually ah ahead alright awesome bad bathroom beer 
     thinking thought time told took totally true try ugh uh um use wait wanna want wants watch water way week weird well
     went whatever whoa work works worse worst wow wrong yeah yep yes yikes yo yup`;
 
+const EVERYDAY_WORDS = `able absolutely afraid ago agree agreed allow allowed alone amazing annoying answer anyway ask asked
+    asking baby basically beautiful bed bet bigger biggest bored boring borrow bother bought boy brother brought busy called
+    calling car careful caught chair chance change cheap cheers choice choose cold correct couple dad day days dear
+    decide definitely different dollar dollars dumb early entire especially evening expensive explain family father
+    favorite finally find finish finished found free friday friends front full girl glad half happy heard heavy
+    high hot hour hours house huge hurt hurts important insane interesting job joke kid kids kitchen lady learn light
+    low lunch meant mess monday money month music name number obviously open order outside part party past pick
+    piece place places plan plenty possible problem question reading reason ridiculous room run sad safe saturday saw
+    saying scary school send share short side sister sitting sleep sleeve sleeves small smart sort sound speak stand
+    stay story strong stupid sucks sunday super suppose supposed taking talking teacher thirsty tired together trade
+    tried trouble trust trying understand understood using usually waiting walk wanted weekend whole wife wish wonder
+    word working world worry worth write year years yesterday`;
+
 const GAME_WORDS = `ability attack attacked attacking attacks block blocked blocker blockers blocking blocks board card
     cards cast casting combat combo commander concede cost costs count counter counters creature creatures cut damage
     dead deal deck decks die died dies discard draw drawing draws drew end exile flip flipped gain gained game games
@@ -31,7 +44,7 @@ const GAME_WORDS = `ability attack attacked attacking attacks block blocked bloc
     roll rolled round rule rules sacrifice scoop shuffle spell stack step swing tap tapped target threat top total
     trigger triggers turn turns untap untapped upkeep win winning wins wipe won`;
 
-const TABLE_WORDS = new Set([FUNCTION_WORDS, CONVERSATION_WORDS, GAME_WORDS].join(' ').split(/\s+/));
+const TABLE_WORDS = new Set([FUNCTION_WORDS, CONVERSATION_WORDS, EVERYDAY_WORDS, GAME_WORDS].join(' ').split(/\s+/));
 
 /** Returns whether `normalizedText` consists only of numbers and words that players say to each other all game. */
 export function isTableTalk(normalizedText) {

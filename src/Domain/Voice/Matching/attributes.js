@@ -1,5 +1,3 @@
-import { hasAttributes } from '../Grammar/readings';
-
 function hasColors(token, colors) {
     return colors.length === 0 ? token.colors.length === 0 : colors.every((color) => token.colors.includes(color));
 }
@@ -14,6 +12,6 @@ export function satisfiesAttributes(token, { stats, colors, keywords }) {
 
 /** Returns the `entries` of a Term that have the stats, colors and keywords of `reading`. Only tokens have any. */
 export function filterEntries(entries, reading, { tokenById }) {
-    if (!hasAttributes(reading)) return entries;
+    if (!reading.isDescription && reading.stats === null) return entries;
     return entries.filter(({ id }) => tokenById.has(id) && satisfiesAttributes(tokenById.get(id), reading));
 }

@@ -1,11 +1,15 @@
-import { listNameForms, listReadings, readAsName } from '../Grammar/readings';
+import { isVerbatimName, listExactReadings, listNameForms, readAsName } from '../Grammar/readings';
 import { removeSpaces, spellDigits } from '../Grammar/spokenText';
 import { isTableTalk } from '../Grammar/tableTalk';
 import { filterEntries, satisfiesAttributes } from './attributes';
 
-function findNamedEntries(words, { nameIndexes }) {
-    const key = removeSpaces(spellDigits(words.join(' ')));
-    return nameIndexes.flatMap((nameIndex) => nameIndex.findExactTerm(key)?.entries ?? []);
+/** Before a singular noun, a larger number is probably joined stats, as in "66 worm". */
+const MAX_SINGULAR_QUANTITY = 20;
+
+function findNamedEntries(reading, vocabulary) {
+    const key = removeSpaces(spellDigits(reading.words.join(' ')));
+    const entries = vocabulary.nameIndexes.flatMap((nameIndex) => nameIndex.findExactTerm(key)?.entries ?? []);
+    return filterEntries(entries, reading, vocabulary);
 }
 
 /** A description needs two facts, since "eleven", "flying" and "artifact" alone are table talk. */
@@ -14,50 +18,66 @@ function isSpecific({ words, stats, colors, keywords }) {
 }
 
 /** Finds tokens by part of their name or type line, as in "2/2 army" and "elspeth emblem". */
-function findDescribedEntries(words, reading, { tokenById }) {
-    if (!isSpecific(reading)) return [];
+function findDescribedEntries(reading, { tokenById, tokenWords }) {
+    if (!reading.words.every((word) => tokenWords.has(word))) return [];
     return [...tokenById.values()]
-        .filter((token) => words.every((word) => token.words.has(word)) && satisfiesAttributes(token, reading))
+        .filter(
+            (token) => reading.words.every((word) => token.words.includes(word)) && satisfiesAttributes(token, reading)
+        )
         .map(({ id }) => ({ id, isToken: true, isAlias: false, isSuggestionOnly: false }));
 }
 
-/** Returns the first non-empty result of `findEntries` over the singular and plural forms of each reading. */
+/** Returns one Reading for each form of the name. `isGrammatical` tells whether its number agrees with the quantity. */
+function listInflectedReadings(reading) {
+    const isSingleCopy = (reading.quantity ?? 1) === 1;
+    return listNameForms(reading.words).map((words, formIndex) => {
+        const isPlural = formIndex > 0 || reading.phrasing.hasPluralSuffix;
+        return { ...reading, words, isGrammatical: isPlural !== isSingleCopy };
+    });
+}
+
+/** Returns the Readings of every Phrasing, the grammatical ones first. */
+function listRankedReadings(phrasings, vocabulary) {
+    const readings = phrasings
+        .flatMap((phrasing) => listExactReadings(phrasing, vocabulary))
+        .flatMap(listInflectedReadings);
+    return [
+        ...readings.filter(({ isGrammatical }) => isGrammatical),
+        ...readings.filter(({ isGrammatical, quantity }) => !isGrammatical && quantity <= MAX_SINGULAR_QUANTITY)
+    ];
+}
+
 function matchReadings(readings, findEntries) {
     for (const reading of readings) {
-        for (const words of listNameForms(reading.words)) {
-            const entries = findEntries(words, reading);
-            if (entries.length > 0) return { reading, entries };
-        }
+        const entries = findEntries(reading);
+        if (entries.length > 0) return { reading, entries };
     }
     return null;
 }
 
 /** Table talk prints only when all of it is a card's full name: "Cancel" does, and "five life" does not. */
-function isConfident({ reading, entries: [entry] }, isWholePhrasing) {
-    const { isForced, isVerbatim, text } = reading.phrasing;
-    if (isForced) return true;
-    if (entry.isSuggestionOnly) return false;
-    return !isTableTalk(text) || (isWholePhrasing && isVerbatim && !entry.isAlias);
+function addConfidence(match) {
+    const { isForced, text } = match.reading.phrasing;
+    const { isAlias, isSuggestionOnly } = match.entries[0];
+    const isRequest = !isTableTalk(text) || match.reading.stats !== null || (isVerbatimName(match.reading) && !isAlias);
+    return { ...match, isConfident: isForced || (isRequest && !isSuggestionOnly) };
 }
 
-/** Returns the Match of a Phrasing that is exactly a name, or null. */
-export function matchExactName(phrasing, vocabulary) {
-    const reading = readAsName(phrasing);
-    const match = { reading, entries: findNamedEntries(reading.words, vocabulary) };
-    return match.entries.length > 0 ? { ...match, isConfident: isConfident(match, true) } : null;
+/** Returns the Match of the first Phrasing that is exactly a name, or null. */
+export function matchExactName(phrasings, vocabulary) {
+    return matchReadings(phrasings.map(readAsName), (reading) => findNamedEntries(reading, vocabulary));
 }
 
-/** Returns the Match of the first Phrasing that is a name, else an exact name or description with numbers, or null. */
+function matchExactRequest(phrasings, vocabulary) {
+    const readings = listRankedReadings(phrasings, vocabulary);
+    return (
+        matchReadings(readings, (reading) => findNamedEntries(reading, vocabulary)) ??
+        matchReadings(readings.filter(isSpecific), (reading) => findDescribedEntries(reading, vocabulary))
+    );
+}
+
+/** Returns the Match of an exact name, else of an exact name or description with numbers and attributes, or null. */
 export function findExactMatch(phrasings, vocabulary) {
-    for (const phrasing of phrasings) {
-        const match = matchExactName(phrasing, vocabulary);
-        if (match) return match;
-    }
-
-    const readings = phrasings.flatMap((phrasing) => listReadings(phrasing, vocabulary));
-    const match =
-        matchReadings(readings, (words, reading) =>
-            filterEntries(findNamedEntries(words, vocabulary), reading, vocabulary)
-        ) ?? matchReadings(readings, (words, reading) => findDescribedEntries(words, reading, vocabulary));
-    return match && { ...match, isConfident: isConfident(match, false) };
+    const match = matchExactName(phrasings, vocabulary) ?? matchExactRequest(phrasings, vocabulary);
+    return match && addConfidence(match);
 }

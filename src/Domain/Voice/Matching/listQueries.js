@@ -1,30 +1,47 @@
 import { hasAttributes, listNameForms, listReadings, readAsName } from '../Grammar/readings';
 import { formatDescription } from '../vocabulary';
 
+/** A filler or a number may be a misheard syllable, so a name that explains every word is preferred. */
+const OMISSION_PENALTY = 0.08;
+
+/** Returns the Queries for all of a hypothesis and, when it has fillers, for the rest of it. */
+export function listPlainQueries(phrasings, encodePhrase) {
+    const longestPhrasing = phrasings.find((phrasing) => phrasing.isForced) ?? phrasings[0];
+    return [...new Set([longestPhrasing, phrasings[phrasings.length - 1]])].map((phrasing) => ({
+        reading: readAsName(phrasing),
+        phrase: encodePhrase(phrasing.text),
+        penalty: phrasing === longestPhrasing ? 0 : OMISSION_PENALTY,
+        canBePrefix: false
+    }));
+}
+
 /** The index holds descriptions only with stats. Colors and further keywords narrow the tokens after the match. */
 function getQueryText({ words, quantity, stats, keywords }) {
-    const [spokenWords, singularWords = spokenWords] = listNameForms(words);
-    const name = (quantity > 1 ? singularWords : spokenWords).join(' ');
+    const name = (quantity > 1 ? (listNameForms(words)[1] ?? words) : words).join(' ');
     return stats === null ? name : formatDescription({ stats, name, keyword: keywords[0] });
 }
 
-/**
- * Returns the Queries for one hypothesis: all of it, since "the mere signet" is Dimir Signet; the hypothesis without
- * fillers; and its most likely reading with a quantity or attributes.
- */
-export function listQueries(phrasings, vocabulary, encodePhrase) {
-    const longestPhrasing = phrasings.find((phrasing) => phrasing.isForced) ?? phrasings[0];
-    const shortestPhrasing = phrasings[phrasings.length - 1];
-    const queries = [...new Set([longestPhrasing, shortestPhrasing])].map((phrasing) => ({
-        reading: readAsName(phrasing),
-        phrase: encodePhrase(phrasing.text)
-    }));
-
-    for (const reading of listReadings(shortestPhrasing, vocabulary).slice(0, 2).reverse()) {
+function listHypothesisQueries(phrasings, vocabulary, encodePhrase) {
+    const queries = listPlainQueries(phrasings, encodePhrase);
+    for (const reading of listReadings(phrasings[phrasings.length - 1], vocabulary).slice(0, 2)) {
         if (reading.quantity === null && !hasAttributes(reading)) continue;
         const phrase = encodePhrase(getQueryText(reading));
         const isNew = phrase.key !== '' && queries.every((query) => query.phrase.key !== phrase.key);
-        if (isNew) queries.push({ reading, phrase });
+        if (isNew)
+            queries.push({
+                reading,
+                phrase,
+                penalty: reading.stats === null ? OMISSION_PENALTY : 0,
+                canBePrefix: false
+            });
     }
     return queries;
+}
+
+/** Returns, for each hypothesis, its plain Queries and those for its most likely quantity and attributes. */
+export function listCardQueries({ phrasingsByHypothesis, encodePhrase }, vocabulary) {
+    const [firstQueries, ...otherQueries] = phrasingsByHypothesis.map((phrasings) =>
+        listHypothesisQueries(phrasings, vocabulary, encodePhrase)
+    );
+    return [firstQueries.map((query) => ({ ...query, canBePrefix: true })), ...otherQueries];
 }

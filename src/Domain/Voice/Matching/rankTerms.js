@@ -4,55 +4,64 @@ import { estimateSimilarity, getSimilarity } from '../Search/similarity';
  * @typedef {object} Query
  * @property {import('../Search/phrase').Phrase} phrase
  * @property {import('../Grammar/readings').Reading} reading
+ * @property {number} penalty Subtracted from every similarity to `phrase`.
+ * @property {boolean} canBePrefix Whether `phrase` may be only the start of a term.
  *
  * @typedef {object} RankedTerm
  * @property {import('../openNameIndex').Term} term
  * @property {Query} query The query that is most similar to `term`.
- * @property {number} similarity The similarity of `term` and `query`.
- * @property {number} score Similarity over all hypotheses, plus popularity.
+ * @property {number} score The similarity over all hypotheses, less a charge for an unpopular term. At most 1.
  */
 
-const POPULARITY_WEIGHT = 0.2;
-const HYPOTHESIS_RANK_PENALTY = 0.015;
-const BEST_HYPOTHESIS_WEIGHT = 0.6;
-const FINALIST_COUNT = 12;
+const FINALIST_COUNT = 10;
+const ESTIMATED_HYPOTHESIS_COUNT = 3;
+const BEST_HYPOTHESIS_WEIGHT = 0.3;
+const RARITY_WEIGHT = 0.18;
+const ALIAS_PENALTY = 0.06;
+const TYPICAL_PHONEME_COUNT = 10;
+const MAX_EVIDENCE_PHONEME_COUNT = 20;
+const LENGTH_CERTAINTY_WEIGHT = 0.14;
+const SINGLE_HYPOTHESIS_PENALTY = 0.05;
 const MIN_PREFIX_LENGTH = 3;
-const PREFIX_BASE_SIMILARITY = 0.7;
+const PREFIX_BASE_SIMILARITY = 0.75;
 
-export function isPrefixMatch(phrase, term) {
-    return phrase.key.length >= MIN_PREFIX_LENGTH && term.key.startsWith(phrase.key);
+export function isPrefixMatch({ phrase, canBePrefix }, term) {
+    return canBePrefix && phrase.key.length >= MIN_PREFIX_LENGTH && term.key.startsWith(phrase.key);
+}
+
+/** A difference in similarity means more in a long utterance than in a short one. Returns 1 for a typical length. */
+export function getEvidenceWeight(queriesByHypothesis) {
+    const phonemeCount = Math.min(...queriesByHypothesis[0].map(({ phrase }) => phrase.phonemes.length));
+    return Math.sqrt(Math.max(phonemeCount, MIN_PREFIX_LENGTH) / TYPICAL_PHONEME_COUNT);
 }
 
 function getPrefixSimilarity(phrase, term) {
     return PREFIX_BASE_SIMILARITY + ((1 - PREFIX_BASE_SIMILARITY) * phrase.key.length) / term.key.length;
 }
 
-function scoreTerm(term, queriesByHypothesis, compare) {
-    let best = null;
+function scoreTerm(term, queriesByHypothesis, comparePhrases, evidenceWeight) {
+    let bestQuery = null;
+    let bestSimilarity = -Infinity;
     let similaritySum = 0;
-    queriesByHypothesis.forEach((queries, hypothesisIndex) => {
+    for (let hypothesisIndex = 0; hypothesisIndex < queriesByHypothesis.length; hypothesisIndex++) {
+        const queries = queriesByHypothesis[hypothesisIndex];
         let hypothesisSimilarity = 0;
-        queries.forEach((query) => {
-            const isPrefix = hypothesisIndex === 0 && isPrefixMatch(query.phrase, term);
-            const similarity = (isPrefix ? getPrefixSimilarity : compare)(query.phrase, term);
-            const rankedSimilarity = similarity - HYPOTHESIS_RANK_PENALTY * hypothesisIndex;
-            if (best === null || rankedSimilarity > best.rankedSimilarity)
-                best = { query, similarity, rankedSimilarity };
-            hypothesisSimilarity = Math.max(hypothesisSimilarity, similarity);
-        });
+        for (let queryIndex = 0; queryIndex < queries.length; queryIndex++) {
+            const query = queries[queryIndex];
+            const compare = isPrefixMatch(query, term) ? getPrefixSimilarity : comparePhrases;
+            const similarity = compare(query.phrase, term) - query.penalty;
+            if (similarity > hypothesisSimilarity) hypothesisSimilarity = similarity;
+            if (similarity > bestSimilarity) {
+                bestSimilarity = similarity;
+                bestQuery = query;
+            }
+        }
         similaritySum += hypothesisSimilarity;
-    });
-    const score =
-        BEST_HYPOTHESIS_WEIGHT * best.rankedSimilarity +
-        ((1 - BEST_HYPOTHESIS_WEIGHT) * similaritySum) / queriesByHypothesis.length +
-        POPULARITY_WEIGHT * term.popularity;
-    return { term, query: best.query, similarity: best.similarity, score };
-}
-
-function sortByScore(terms, queriesByHypothesis, compare) {
-    return terms
-        .map((term) => scoreTerm(term, queriesByHypothesis, compare))
-        .sort((first, second) => second.score - first.score);
+    }
+    const meanSimilarity = similaritySum / queriesByHypothesis.length;
+    const rarity = RARITY_WEIGHT * (1 - term.popularity) + (term.entries[0].isAlias ? ALIAS_PENALTY : 0);
+    const score = meanSimilarity + BEST_HYPOTHESIS_WEIGHT * (bestSimilarity - meanSimilarity) - rarity / evidenceWeight;
+    return { term, query: bestQuery, score };
 }
 
 /**
@@ -62,10 +71,25 @@ function sortByScore(terms, queriesByHypothesis, compare) {
  * @returns {RankedTerm[]}
  */
 export function rankTerms(terms, queriesByHypothesis) {
-    const finalists = sortByScore(terms, queriesByHypothesis, estimateSimilarity).slice(0, FINALIST_COUNT);
-    return sortByScore(
-        finalists.map(({ term }) => term),
-        queriesByHypothesis,
-        getSimilarity
-    );
+    const evidenceWeight = getEvidenceWeight(queriesByHypothesis);
+    const leadingQueries = queriesByHypothesis.slice(0, ESTIMATED_HYPOTHESIS_COUNT);
+    const compareScores = (first, second) => second.score - first.score;
+    return terms
+        .map((term) => scoreTerm(term, leadingQueries, estimateSimilarity, evidenceWeight))
+        .sort(compareScores)
+        .slice(0, FINALIST_COUNT)
+        .map(({ term }) => scoreTerm(term, queriesByHypothesis, getSimilarity, evidenceWeight))
+        .sort(compareScores);
+}
+
+/**
+ * Returns the score of a RankedTerm on a scale that one threshold fits. Short words resemble many names by chance
+ * unless they sound identical, and a single hypothesis has no weaker alternatives to lower its mean.
+ */
+export function getCertainty({ score, query, term }, hypothesisCount) {
+    const { phonemes } = query.phrase;
+    const phonemeCount =
+        phonemes === term.phonemes ? TYPICAL_PHONEME_COUNT : Math.min(phonemes.length, MAX_EVIDENCE_PHONEME_COUNT);
+    const lengthBonus = LENGTH_CERTAINTY_WEIGHT * Math.log(phonemeCount / TYPICAL_PHONEME_COUNT);
+    return score + query.penalty + lengthBonus - (hypothesisCount === 1 ? SINGLE_HYPOTHESIS_PENALTY : 0);
 }

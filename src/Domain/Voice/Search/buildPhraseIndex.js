@@ -1,6 +1,6 @@
 import { normalizeSpeech } from '../Grammar/spokenText';
 import { createPhraseEncoder } from './phrase';
-import { getTrigrams } from './trigrams';
+import { getNgrams } from './ngrams';
 
 /** @typedef {{ id: string | number, name: string, popularity: number, flags?: number }} IndexRow */
 
@@ -24,10 +24,10 @@ function addToBucket(buckets, row) {
 
 function appendRow(columns, postings, { id, phrase, popularity, flags }, isFirstOfKey) {
     const rowIndex = columns.ids.length;
-    const trigrams = isFirstOfKey ? getTrigrams(phrase) : new Set();
-    trigrams.forEach((trigram) => {
-        if (!postings.has(trigram)) postings.set(trigram, { gaps: [], lastRowIndex: 0 });
-        const posting = postings.get(trigram);
+    const ngrams = isFirstOfKey ? getNgrams(phrase) : new Set();
+    ngrams.forEach((ngram) => {
+        if (!postings.has(ngram)) postings.set(ngram, { gaps: [], lastRowIndex: 0 });
+        const posting = postings.get(ngram);
         posting.gaps.push(rowIndex - posting.lastRowIndex);
         posting.lastRowIndex = rowIndex;
     });
@@ -36,11 +36,11 @@ function appendRow(columns, postings, { id, phrase, popularity, flags }, isFirst
     columns.phonemes.push(phrase.phonemes);
     columns.popularities.push(popularity);
     columns.flags.push(flags);
-    columns.trigramCounts.push(trigrams.size);
+    columns.ngramCounts.push(ngrams.size);
 }
 
 /**
- * Builds the JSON data for openNameIndex: one row per spoken name, sorted by key, and the rows that hold each trigram.
+ * Builds the JSON data for openNameIndex: one row per spoken name, sorted by key, and the rows that hold each n-gram.
  * A posting list is a JSON string of row index gaps, which is parsed on first use. Yields between short steps.
  *
  * @param {(entry: object) => IndexRow[]} listRows
@@ -55,7 +55,7 @@ export function* buildPhraseIndex(entries, listRows) {
         if (entryIndex % ROWS_PER_STEP === 0) yield;
     }
 
-    const columns = { ids: [], texts: [], phonemes: [], popularities: [], flags: [], trigramCounts: [] };
+    const columns = { ids: [], texts: [], phonemes: [], popularities: [], flags: [], ngramCounts: [] };
     const postings = new Map();
     for (const prefix of [...buckets.keys()].sort()) {
         const rows = buckets.get(prefix).sort(compareRows);
@@ -65,11 +65,11 @@ export function* buildPhraseIndex(entries, listRows) {
         }
     }
 
-    const trigrams = [...postings.keys()];
+    const ngrams = [...postings.keys()];
     const postingLists = [];
-    for (const trigram of trigrams) {
-        postingLists.push(JSON.stringify(postings.get(trigram).gaps));
+    for (const ngram of ngrams) {
+        postingLists.push(JSON.stringify(postings.get(ngram).gaps));
         yield;
     }
-    return { ...columns, trigrams, postingLists };
+    return { ...columns, ngrams, postingLists };
 }

@@ -1,3 +1,5 @@
+import { applyRules } from '../Grammar/spokenText';
+
 // A phoneme string has one character per sound. Lowercase letters keep their usual English value, with short vowels.
 // Long vowels: A (day), E (see), I (eye), O (go), U (too), W (now), Y (boy).
 // Consonants: C (chin), N (sing), S (ship), T (thin).
@@ -39,6 +41,9 @@ const IRREGULAR_WORDS = new Map(
 );
 
 const SILENT_LETTER_RULES = [
+    [/([aeiou][^aeiou]+)e(?=(?:ly|ful|less|ness|ment|land|thing|body|times?|where)$)/, '$1'],
+    [/alk/, 'ok'],
+    [/swor/, 'sor'],
     [/^[kgp](?=n)|^w(?=r)|^p(?=[st])/, ''],
     [/([rwk])h/g, '$1'],
     [/m[bn](?=s?$)/, 'm'],
@@ -46,7 +51,7 @@ const SILENT_LETTER_RULES = [
     [/eigh|eig(?=n)/g, 'A'],
     [/igh|ig(?=ns?$)/g, 'I'],
     [/ough/g, 'O'],
-    [/gh|gu(?=[aei])/g, 'g'],
+    [/gh|gu(?=a)/g, 'g'],
     [/ould/, 'Ud']
 ];
 
@@ -54,7 +59,9 @@ const CONSONANT_RULES = [
     [/ph/g, 'f'],
     [/ch(?=[rlnt]|ao)|ck|que$/g, 'k'],
     [/sch/g, 'sk'],
-    [/t?ch|t(?=ure)/g, 'C'],
+    [/t?ch|\Bt(?=ur[ea]|u[ao])/g, 'C'],
+    [/ldi(?=er)/, 'lj'],
+    [/^sci/, 'sI'],
     [/sh|s?s(?=ure)|\B(?:t|ss?|c)i(?=on|a[ln]|ous|en[tc])/g, 'S'],
     [/th/g, 'T'],
     [/qu/g, 'kw'],
@@ -62,7 +69,9 @@ const CONSONANT_RULES = [
     [/x/g, 'ks'],
     [/s?c(?=[eiy])/g, 's'],
     [/[cq]/g, 'k'],
-    [/dg|g(?=e[sd]?$|e[lmno]|erm|y|i[acos])/g, 'j'],
+    [/dg|g(?=e[sd]?$|e[lmnof]|erm|y|i[acos]|in[ae])/g, 'j'],
+    [/([ae]n|[ae]r|a)g(?=er|ing)/, '$1j'],
+    [/gu(?=[ei])/g, 'g'],
     [/ng(?![aeiourl])/g, 'N']
 ];
 
@@ -70,15 +79,17 @@ const VOWEL_RULES = [
     [/^([^aeiouy]+)(?:y|ie|ye)(?=[sd]?$|iN)/, '$1I'],
     [/^([^aeiouyAIO]+)e$/, '$1E'],
     [/a[iye]/g, 'A'],
+    [/au|aw(?![aeo])/g, 'o'],
+    [/ea(?=[dTS]|lT|v[ey])/g, 'e'],
     [/e[eaiy]|ie/g, 'E'],
-    [/o[ae]|o[wh]?(?=s?$)|o(?=l[dtl])/g, 'O'],
+    [/o[ae]|o[wh]?(?=s?$)|o(?=l[dtl])|ou(?=[lr])/g, 'O'],
     [/oo|e[wu]|u[ei]/g, 'U'],
     [/ous$/, 'us'],
     [/o[uw]/g, 'W'],
     [/o[iy]/g, 'Y'],
     [/y(?![aeiouAEIOUWY])(?!$)/g, 'i'],
     [/[aeiou](?=[^aeiouAEIOUWY](?:e[sd]?|iN)$)|i(?=[nl]ds?$)/g, (vowel) => vowel.toUpperCase()],
-    [/([^aeiouAEIOUWYlr])le(?=[sd]?$)/, '$1ul'],
+    [/([^aeiouAEIOUWYlr])([lr])e(?=[sd]?$)/, '$1u$2'],
     [/([aeiouAEIOUWY].*[^td])ed$/, '$1d'],
     [/([aeiouAEIOUWY].*[^szSCj])es$/, '$1s'],
     [/([aeiouAEIOUWY].+)e$/, '$1'],
@@ -86,18 +97,13 @@ const VOWEL_RULES = [
     [/[ei]r(?![aeiouAEIOUWYr])/g, 'ur'],
     [/([aeiouAEIOUWY].+)[aoU]r(?=[sd]?$)/, '$1ur'],
     [/wor(?=[^aeiou])/, 'wur'],
+    [/([kpsfSC])d$/, '$1t'],
     [/h(?![aeiouAEIOUWY])/g, '']
 ];
 
-const SPELLING_RULES = [...SILENT_LETTER_RULES, ...CONSONANT_RULES, ...VOWEL_RULES].map(([pattern, replacement]) => ({
-    pattern,
-    replacement
-}));
+const SPELLING_RULES = [...SILENT_LETTER_RULES, ...CONSONANT_RULES, ...VOWEL_RULES];
 
 /** Approximates the pronunciation of a lowercase word from English spelling rules, which also suit invented names. */
 export function transcribeWord(word) {
-    return (
-        IRREGULAR_WORDS.get(word) ??
-        SPELLING_RULES.reduce((phonemes, { pattern, replacement }) => phonemes.replace(pattern, replacement), word)
-    );
+    return IRREGULAR_WORDS.get(word) ?? applyRules(word, SPELLING_RULES);
 }

@@ -3,21 +3,23 @@ import { distance as getEditDistance } from 'fastest-levenshtein';
 const VOWELS = 'aeiouAEIOUWY';
 const ASCII_SIZE = 128;
 const FULL_COST = 10;
-const SOUND_WEIGHT = 0.75;
+const SOUND_WEIGHT = 0.88;
 
 // The cost of replacing a phoneme with another of its group. A later row overrides an earlier one.
 const SUBSTITUTION_GROUPS = [
-    { cost: 7, groups: ['pbtdkg', 'fvTszSh', 'bvwm', 'lrw', 'dnl', 'pbfv', 'tdT', 'tdCj', 'lOUW', 'ru'] },
-    { cost: 5, groups: [VOWELS, 'ptk', 'bdg', 'szSCj'] },
-    { cost: 4, groups: ['pb', 'td', 'kg', 'fv', 'fT', 'dT', 'bv', 'mnN', 'yEi', 'wU'] },
-    { cost: 3, groups: ['aeiou', 'aA', 'eEA', 'iIE', 'oOW', 'uU', 'OU', 'SCj', 'gj', 'kC'] },
+    { cost: 7, groups: ['pbtdkg', 'fvTszSh', 'lrw', 'dn', 'pbfv', 'lOUW', 'ru'] },
+    { cost: 6, groups: ['bvwm', 'tdT', 'tdCj', 'szSCj'] },
+    { cost: 5, groups: [VOWELS] },
+    { cost: 4, groups: ['pb', 'td', 'kg', 'fv', 'fT', 'dT', 'bv', 'mnN', 'yEi', 'wU', 'gj', 'kC'] },
+    { cost: 3, groups: ['ptk', 'bdg', 'SCj'] },
+    { cost: 2, groups: ['aeiou', 'aA', 'eEA', 'iIE', 'oOW', 'uU', 'OU'] },
     { cost: 1, groups: ['sz', 'nN'] }
 ];
 const GAP_GROUPS = [
-    { cost: 6, phonemes: 'tdrsT' },
-    { cost: 5, phonemes: `${VOWELS}hwy` }
+    { cost: 8, phonemes: 'slmnN' },
+    { cost: 5, phonemes: 'aeiouhrwy' }
 ];
-const DEFAULT_GAP_COST = 8;
+const DEFAULT_GAP_COST = 6;
 
 function getCodes(phonemes) {
     const codes = [];
@@ -73,7 +75,7 @@ function getSoundDistance(firstPhonemes, secondPhonemes) {
 }
 
 function toSimilarity(getDistance, first, second) {
-    return 1 - getDistance(first, second) / Math.max(first.length, second.length, 1);
+    return 1 - (2 * getDistance(first, second)) / Math.max(1, first.length + second.length);
 }
 
 /** A fast approximation of getSimilarity, for choosing the Phrases that are worth comparing in full. */

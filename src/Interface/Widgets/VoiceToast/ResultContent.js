@@ -12,6 +12,7 @@ import { CardImage } from '../CardImage';
 import { PrintProgress } from '../PrintProgress';
 import { useManagers } from 'App/AppContext';
 import { IconButton, IconTile, Text } from 'Interface/Components';
+import { describeToken } from 'Interface/format/describeToken';
 import { Touchable } from 'Interface/Primitives';
 import { colors } from 'res/themes';
 
@@ -47,9 +48,16 @@ export function ResultContent({ toast }) {
                             {t('voice.heardText', { text: heardText })}
                         </Text>
                     )}
-                    <Text variant='heading' numberOfLines={2}>
-                        {title}
-                    </Text>
+                    <View style={styles.titleRow}>
+                        <Text role='heading' variant='heading' numberOfLines={2} style={styles.title}>
+                            {title}
+                        </Text>
+                        {Boolean(face?.power) && (
+                            <Text variant='caption' color='textSecondary' numberOfLines={1} style={styles.title}>
+                                {describeToken(face)}
+                            </Text>
+                        )}
+                    </View>
                 </View>
                 {Boolean(message) && (
                     <Text variant='caption' color='textSecondary'>

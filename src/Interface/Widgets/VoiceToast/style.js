@@ -27,6 +27,8 @@ export default StyleSheet.create({
     texts: { flex: 1, alignSelf: 'center' },
     textsWithActions: { marginBottom: -PADDING },
     headings: { paddingRight: sizes.touchTarget - PADDING, paddingBottom: 2 },
+    titleRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: 8 },
+    title: { flexShrink: 1 },
     actions: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 20 },
     action: { minHeight: sizes.touchTarget, justifyContent: 'center' },
     closeButton: { position: 'absolute', top: 0, right: 0 }

@@ -1,0 +1,152 @@
+import { CARD_ENTRIES, parseUtterance } from 'test/voiceFixtures';
+
+function getBestMatch(hypotheses, pickedTokenIds) {
+    const { action, quantity, candidateIds } = parseUtterance(hypotheses, pickedTokenIds);
+    return { action, quantity, id: candidateIds?.[0] };
+}
+
+function expectPrint(hypotheses, id, quantity = 1) {
+    expect(getBestMatch(hypotheses)).toEqual({ action: 'print', quantity, id });
+}
+
+describe('names', () => {
+    it('prints every card whose exact name follows "print"', () => {
+        CARD_ENTRIES.forEach(({ id, name }) => expectPrint(`print ${name} card`, id));
+    });
+
+    it.each([
+        ['“TREASURE!”', 'Treasure'],
+        ['um, can I get a treasure token please', 'Treasure'],
+        ['urzas saga', 'Urza’s Saga'],
+        ["lim dul's vault", 'Lim-Dûl’s Vault'],
+        ['solring', 'Sol Ring'],
+        ['the 10th doctor', 'The Tenth Doctor'],
+        ['life & death', 'Life // Death'],
+        ['death', 'Life // Death'],
+        ['make mischief', 'Make Mischief']
+    ])('reads "%s" as the exact name %s', (text, id) => expectPrint(text, id));
+
+    it.each([
+        ['treas', 'Treasure'],
+        ['tresure', 'Treasure'],
+        ['goblen', '1/1 Goblin'],
+        ['soul ring', 'Sol Ring'],
+        ['fairy', '1/1 Faerie'],
+        ['shiv and dragon', 'Shivan Dragon']
+    ])('prints the near match "%s" as %s', (text, id) => expectPrint(text, id));
+
+    it('prints an obscure exact first hypothesis over a popular later one', () => {
+        expectPrint(['sol rang', 'sol ring', 'soul ring'], 'Sol Rang');
+    });
+
+    it('combines hypotheses that are each wrong', () => {
+        expectPrint(['frank oh mob moss', 'crank oh my boss', 'franco mob bus'], 'Krenko, Mob Boss');
+    });
+
+    it('ranks a prefix above a typo for a single hypothesis', () => {
+        expect(parseUtterance('gobblin').candidateIds.slice(0, 2)).toEqual(['Gobbling Ooze', '1/1 Goblin']);
+    });
+
+    it('only suggests when several names start with the text', () => {
+        expect(parseUtterance('lightning')).toMatchObject({
+            action: 'suggest',
+            candidateIds: expect.arrayContaining(['Lightning Bolt', 'Lightning Greaves'])
+        });
+    });
+
+    it('ranks a token above the card of the same name', () => {
+        expect(parseUtterance('ornithopter').candidateIds.slice(0, 2)).toEqual(['0/2 Ornithopter', 'Ornithopter card']);
+    });
+
+    it('offers five distinct candidates', () => {
+        expect(new Set(parseUtterance('sol ring').candidateIds).size).toBe(5);
+    });
+
+    it('only suggests a suggestion-only card', () => {
+        expect(getBestMatch('knight of the hokey pokey')).toMatchObject({
+            action: 'suggest',
+            id: 'Knight of the Hokey Pokey'
+        });
+    });
+
+    it('resolves a shared name to the token that most cards make', () => expectPrint('goblin', '1/1 Goblin'));
+
+    it('resolves a shared name to the token that was last picked', () => {
+        expect(getBestMatch('goblin', ['2/1 Goblin']).id).toBe('2/1 Goblin');
+    });
+
+    it('lets stats override the last pick', () => {
+        expect(getBestMatch('1/1 goblin', ['2/1 Goblin']).id).toBe('1/1 Goblin');
+    });
+
+    it.each(['biscuit', 'biskuit', '3/5 with reach'])('finds a custom token by "%s"', (text) =>
+        expectPrint(text, '3/5 Biscuit')
+    );
+});
+
+describe('quantities', () => {
+    it.each([
+        ['five treasures', 5, 'Treasure'],
+        ['5 treasure tokens', 5, 'Treasure'],
+        ['treasure x5', 5, 'Treasure'],
+        ['five tresures', 5, 'Treasure'],
+        ['a dozen treasures', 12, 'Treasure'],
+        ['one hundred treasures', 100, 'Treasure'],
+        ['for goblins', 4, '1/1 Goblin'],
+        ['twenty-five goblins', 25, '1/1 Goblin'],
+        ['11 soldiers', 11, '1/1 Soldier'],
+        ['three wolves', 3, '2/2 Wolf'],
+        ['two nights', 2, '2/2 Knight'],
+        ['two wraths of god', 2, 'Wrath of God'],
+        ['two copies of three visits', 2, 'Three Visits']
+    ])('reads "%s" as %d of %s', (text, quantity, id) => expectPrint(text, id, quantity));
+
+    it.each([
+        ['3 visits', 'Three Visits'],
+        ['one ring', 'The One Ring']
+    ])('reads "%s" as the name %s', (text, id) => expectPrint(text, id));
+});
+
+describe('descriptions', () => {
+    it.each([
+        '4/4 zombie',
+        '44 zombie',
+        '4-4 zombie',
+        '4x4 zombie',
+        'for for zombie',
+        'forty-four zombie',
+        'zombie 4/4'
+    ])('reads the stats of "%s"', (text) => expectPrint(text, '4/4 Zombie'));
+
+    it.each([
+        'three 2/2 zombies',
+        'three tutu zombies',
+        '322 zombies',
+        '32/2 zombies',
+        '3:22 zombies',
+        'three black 2/2 zombie creature tokens'
+    ])('separates the quantity from the stats of "%s"', (text) => expectPrint(text, '2/2 Zombie', 3));
+
+    it.each([
+        ['10:10 Eldrazi', '10/10 Eldrazi'],
+        ['oh one plant', '0/1 Plant'],
+        ['4/4 with flying', '4/4 Angel'],
+        ['1/1 flyer', '1/1 Faerie'],
+        ['1/1 with life link', '1/1 Vampire'],
+        ['2/2 with 1st strike', '2/2 Soldier'],
+        ['goblin with haste', '2/1 Goblin'],
+        ['blue and black zombie', '4/4 Zombie'],
+        ['colorless soldier', '2/2 Soldier'],
+        ['0/0 army', '0/0 Orc Army'],
+        ['elspeth emblem', 'Elspeth, Sun’s Champion Emblem'],
+        ['66 worm', '6/6 Wurm'],
+        ['2/2 white night with vigilance', '2/2 Knight']
+    ])('finds "%s" as %s', (text, id) => expectPrint(text, id));
+
+    it.each(['7/7 zombie', '9/9 with lifelink', 'red 2/2 zombie'])(
+        'does not print "%s", which no token matches',
+        (text) => {
+            expect(parseUtterance(text).action).not.toBe('print');
+        }
+    );
+});
