@@ -27,7 +27,7 @@
  *
  * @typedef {object} PhotoContent
  * @property {'photo'} type
- * @property {string} path Relative to the files directory.
+ * @property {string} path Relative to the files directory. Rasters are cached by path, so each photo needs its own.
  * @property {{ x: number, y: number, width: number, height: number }} crop Fractions of the upright photo.
  *
  * @typedef {object} IdentityContent

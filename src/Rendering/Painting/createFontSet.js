@@ -1,9 +1,10 @@
+import { FontHinting } from './skiaEnums';
 import { fonts } from 'res/themes';
 import { MANA_FONT } from 'res/themes/prints';
 
 const FONT_NAMES = { regular: fonts.numeral, bold: fonts.numeralBold, symbol: MANA_FONT };
 
-/** Advances are measured at this size, where hinting has no effect, so that lines break alike on every platform. */
+/** Advances are measured at this size, where rounding has no effect, so that lines break alike on every platform. */
 const REFERENCE_SIZE = 1000;
 
 /** A fraction of the font size. Heated dots spread, and letters that touch are hard to read. */
@@ -28,7 +29,12 @@ export function createFontSet({ skia, trackObject }, typefaces, dotsPerUnit) {
 
     function getSkiaFont(font, dotSize) {
         const key = `${font} ${dotSize}`;
-        if (!skiaFonts.has(key)) skiaFonts.set(key, trackObject(skia.Font(typefaces[font], dotSize)));
+        if (!skiaFonts.has(key)) {
+            const skiaFont = trackObject(skia.Font(typefaces[font], dotSize));
+            // iOS does not hint, so hinting would give Android and the preview different letter shapes.
+            skiaFont.setHinting(FontHinting.None);
+            skiaFonts.set(key, skiaFont);
+        }
         return skiaFonts.get(key);
     }
 

@@ -1,8 +1,9 @@
 import { BlendMode, FilterMode, MipmapMode } from './skiaEnums';
+import { FULL_CROP } from '../Layouts/shapes';
 import { ditherImage } from 'Domain/Printing/ditherImage';
 import { computeLocalLevels } from 'Domain/Printing/Levels/computeLocalLevels';
 
-/** Below this scale a cubic filter skips source pixels, so the image is reduced through mipmaps instead. */
+/** Below this scale a cubic filter skips source pixels. */
 const MIN_CUBIC_SCALE = 0.55;
 
 const CATMULL_ROM = { B: 0, C: 0.5 };
@@ -10,28 +11,46 @@ const CATMULL_ROM = { B: 0, C: 0.5 };
 const LUMINANCE_ROW = [0.3, 0.59, 0.11, 0, 0];
 const GRAYSCALE_MATRIX = [...LUMINANCE_ROW, ...LUMINANCE_ROW, ...LUMINANCE_ROW, 0, 0, 0, 1, 0];
 
-/**
- * Returns a gray surface of `width` × `height` dots that the `crop` fractions of `image` fill. The canvas is transformed,
- * because Skia turns mipmaps off for a draw that has a source rectangle.
- */
-function drawScaledImage(scope, { image, crop, isRotated }, width, height) {
-    const surface = scope.createSurface(width, height);
-    const { canvas } = surface;
-    const scaleX = (isRotated ? height : width) / (crop.width * image.width());
-    const scaleY = (isRotated ? width : height) / (crop.height * image.height());
-    const paint = scope.trackObject(scope.skia.Paint());
-    paint.setColorFilter(scope.trackObject(scope.skia.ColorFilter.MakeMatrix(GRAYSCALE_MATRIX)));
+function getScale({ image, crop, isRotated }, width, height) {
+    return {
+        x: (isRotated ? height : width) / (crop.width * image.width()),
+        y: (isRotated ? width : height) / (crop.height * image.height())
+    };
+}
 
-    canvas.save();
+/** Makes the picture's crop fill `width` × `height`. A source rectangle would do the same, but turns mipmaps off. */
+function transformCanvas(canvas, picture, width, height) {
+    const { image, crop, isRotated } = picture;
+    const scale = getScale(picture, width, height);
     if (isRotated) {
         canvas.translate(0, height);
         canvas.rotate(-90, 0, 0);
     }
-    canvas.scale(scaleX, scaleY);
+    canvas.scale(scale.x, scale.y);
     canvas.translate(-crop.x * image.width(), -crop.y * image.height());
-    if (scaleX < MIN_CUBIC_SCALE) canvas.drawImageOptions(image, 0, 0, FilterMode.Linear, MipmapMode.Linear, paint);
-    else canvas.drawImageCubic(image, 0, 0, CATMULL_ROM.B, CATMULL_ROM.C, paint);
-    canvas.restore();
+}
+
+/** Returns `picture`, reduced through mipmaps when it is too large for the cubic filter. */
+function reducePicture(scope, picture, width, height) {
+    if (getScale(picture, width, height).x >= MIN_CUBIC_SCALE) return picture;
+
+    const [reducedWidth, reducedHeight] = [width, height].map((length) => Math.floor(length / MIN_CUBIC_SCALE));
+    const { canvas, captureImage } = scope.createSurface(reducedWidth, reducedHeight);
+    transformCanvas(canvas, picture, reducedWidth, reducedHeight);
+    canvas.drawImageOptions(picture.image, 0, 0, FilterMode.Linear, MipmapMode.Linear);
+    return { image: captureImage(), crop: FULL_CROP, isRotated: false };
+}
+
+/** Returns a surface of `width` × `height` dots that `picture` fills in gray. */
+function drawGrayPicture(scope, picture, width, height) {
+    const surface = scope.createSurface(width, height);
+    const paint = scope.trackObject(scope.skia.Paint());
+    paint.setColorFilter(scope.trackObject(scope.skia.ColorFilter.MakeMatrix(GRAYSCALE_MATRIX)));
+
+    surface.canvas.save();
+    transformCanvas(surface.canvas, picture, width, height);
+    surface.canvas.drawImageCubic(picture.image, 0, 0, CATMULL_ROM.B, CATMULL_ROM.C, paint);
+    surface.canvas.restore();
     return surface;
 }
 
@@ -70,7 +89,7 @@ export function sampleImage(scope, image, width, height) {
 
 /** Returns the dithered Raster of a picture shape at `width` × `height` dots. */
 export function paintPicture({ scope, toneCurve }, picture, width, height) {
-    const surface = drawScaledImage(scope, picture, width, height);
+    const surface = drawGrayPicture(scope, reducePicture(scope, picture, width, height), width, height);
     if (!picture.hasExactTones) applyLocalLevels(scope, surface, picture.hasText);
     return ditherImage(surface.readBitmap(), toneCurve);
 }

@@ -5,11 +5,14 @@ const MIN_LIGHT_PANEL_LUMINANCE = 80;
 const MAX_DARK_PANEL_LUMINANCE = 140;
 const MIN_LIGHT_STROKE_LUMINANCE = 180;
 
-/** A textured frame can pass for one line of text, so a panel needs several lines unless it is almost white. */
 const MIN_TEXT_CELL_COUNT = 24;
 const MIN_LIGHT_PANEL_TEXT_SHARE = 0.08;
 const MIN_DARK_PANEL_TEXT_SHARE = 0.16;
+const MAX_SMALL_FILL_RATIO = 6;
 const PALE_LUMINANCE = 160;
+
+/** In cells. */
+const MAX_HOLE_SIZE = 6;
 
 /** Art whose surroundings are darker than this is brightened, by a power of the shortfall. */
 const TARGET_ART_LUMINANCE = 210;
@@ -30,6 +33,12 @@ function hasMuchText({ indexes, textIndexes }, minShare) {
     return textIndexes.length >= Math.max(MIN_TEXT_CELL_COUNT, indexes.length * minShare);
 }
 
+/** A textured frame can pass for one line of text, so a fill that would bleach a large area needs several lines. */
+function isPlausibleLightPanel(panel) {
+    const isSmall = panel.indexes.length <= panel.textIndexes.length * MAX_SMALL_FILL_RATIO;
+    return isSmall || panel.background >= PALE_LUMINANCE || hasMuchText(panel, MIN_LIGHT_PANEL_TEXT_SHARE);
+}
+
 /** Returns the indexes of the cells behind dark text. */
 function findLightPanelCells(grid) {
     const { highs, lows, means } = grid;
@@ -39,7 +48,7 @@ function findLightPanelCells(grid) {
         means[index] > lows[index] * 0.6 + highs[index] * 0.4;
 
     return findTextPanels(grid, highs, hasStrokes)
-        .filter((panel) => panel.background >= PALE_LUMINANCE || hasMuchText(panel, MIN_LIGHT_PANEL_TEXT_SHARE))
+        .filter(isPlausibleLightPanel)
         .flatMap((panel) => panel.indexes);
 }
 
@@ -58,17 +67,26 @@ function findDarkPanelCells(grid) {
         );
 }
 
-/** Returns a mask of `indexes` and of the cells that lie between two of them. */
+/** Returns the indexes of the cells in short gaps of `mask`, along the axis of `stride`. */
+function findGapCells(mask, indexes, stride) {
+    const gapCells = [];
+    for (const index of indexes) {
+        let gapLength = 0;
+        while (gapLength <= MAX_HOLE_SIZE && !mask[index + (gapLength + 1) * stride]) gapLength++;
+        if (gapLength > MAX_HOLE_SIZE) continue;
+        for (let position = 1; position <= gapLength; position++) gapCells.push(index + position * stride);
+    }
+    return gapCells;
+}
+
+/** Returns a mask of `indexes` and of the small holes that they enclose, such as a watermark behind the text. */
 function createClosedMask(indexes, { columnCount, rowCount }) {
     const mask = new Array(columnCount * rowCount).fill(false);
     for (const index of indexes) mask[index] = true;
 
-    const closedMask = [...mask];
-    for (const index of indexes) {
-        if (index % columnCount < columnCount - 2 && mask[index + 2]) closedMask[index + 1] = true;
-        if (mask[index + 2 * columnCount]) closedMask[index + columnCount] = true;
-    }
-    return closedMask;
+    const rowGapCells = new Set(findGapCells(mask, indexes, 1));
+    for (const index of findGapCells(mask, indexes, columnCount)) mask[index] = rowGapCells.has(index);
+    return mask;
 }
 
 /** Box-blurs each row of `values` and returns the transposed result, so that two calls blur both axes. */
