@@ -42,6 +42,7 @@ export default {
         await app.page.getByTestId('card-image').nth(5).waitFor();
         await captureScreenshot();
         await searchTokens(app, 'studio c');
+        await app.findText(/^\d+ tokens$/).waitFor();
         await captureScreenshot('artistSearch');
         await searchTokens(app, 'Wandering Peak');
         await captureScreenshot('noResults');
@@ -61,6 +62,8 @@ export default {
         await app.tapButton('Increase quantity');
         await app.tapButton('Print 2');
         await captureScreenshot('queued');
+        await app.tapButton('All artworks');
+        await captureScreenshot('overview');
         await app.tapButton('Full screen');
         await captureScreenshot('fullScreen');
         await app.tapButton('Zoom in');
@@ -85,12 +88,11 @@ export default {
         await app.page.getByRole('checkbox', { name: 'Green' }).tap();
         await app.page.evaluate(() => window.preview.imagePicker.queueError('permission'));
         await app.tapButton('Add photos');
-        await app.findText('Add photos').scrollIntoViewIfNeeded();
         await captureScreenshot('denied');
         await choosePhotos(app, [await createPhotoFile(), await createPhotoFile(140)]);
         await captureScreenshot('photos');
-        await getField(app, 'Name').scrollIntoViewIfNeeded();
-        await captureScreenshot('filled');
+        await getField(app, 'Rules text').scrollIntoViewIfNeeded();
+        await captureScreenshot('rules');
         await app.tapButton('Back');
         await captureScreenshot('discard');
         await app.tapButton('Keep editing');

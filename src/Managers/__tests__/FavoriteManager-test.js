@@ -56,6 +56,7 @@ describe('loadEntries', () => {
 });
 
 it('queues each favorite with its own artwork', async () => {
+    await app.managers.printer.forgetPrinter();
     addFavorites(treasure);
 
     app.managers.favorites.printEntries(await loadEntries());

@@ -135,6 +135,7 @@ describe('deleteToken', () => {
 
     it('removes the waiting jobs of that token only', async () => {
         const { printQueue } = app.managers;
+        await app.managers.printer.forgetPrinter();
         printQueue.printCard(card, { quantity: 2 });
         printQueue.printCard(await saveCustomToken(app, { name: 'Waffle' }));
 

@@ -15,7 +15,7 @@ export async function createPhotoFile(hueDegrees = 0) {
     return { name: 'photo.jpg', mimeType: 'image/jpeg', buffer };
 }
 
-export const getTokenTiles = (app) => app.page.getByTestId('token-tile');
+const getTokenTiles = (app) => app.page.getByTestId('token-tile');
 export const getPager = (app) => app.page.getByTestId('artwork-pager');
 export const getField = (app, name) => app.page.getByRole('textbox', { name, exact: true });
 
@@ -64,7 +64,7 @@ export async function fillFields(app, valuesByLabel) {
 export async function choosePhotos(app, files) {
     const [fileChooser] = await Promise.all([app.page.waitForEvent('filechooser'), app.tapButton('Add photos')]);
     await fileChooser.setFiles(files);
-    await app.page.getByRole('button', { name: `Remove photo ${files.length}` }).waitFor();
+    await app.page.getByRole('button', { name: `Preview photo ${files.length}` }).waitFor();
 }
 
 export async function saveToken(app) {
@@ -74,16 +74,23 @@ export async function saveToken(app) {
 }
 
 /** Makes `count` artworks favorites without the screens, taking one from each token in turn. */
-export function addFavorites(app, count) {
-    return app.page.evaluate(async (favoriteCount) => {
-        const { artworks, cards } = window.preview.managers;
-        const summaries = cards.store.getState().tokens.slice(0, favoriteCount);
-        const tokens = await Promise.all(summaries.map(({ id }) => cards.loadCard(id)));
-        tokens
-            .flatMap((card) => card.artworks.map((artwork, index) => ({ card, artwork, index })))
-            .sort((first, second) => first.index - second.index)
-            .slice(0, favoriteCount)
-            .reverse()
-            .forEach(({ card, artwork }) => artworks.addFavorite(card, artwork));
+export async function addFavorites(app, count) {
+    const tokens = await app.page.evaluate((tokenCount) => {
+        const { cards } = window.preview.managers;
+        return Promise.all(
+            cards.store
+                .getState()
+                .tokens.slice(0, tokenCount)
+                .map(({ id }) => cards.loadCard(id))
+        );
     }, count);
+    const favorites = tokens
+        .flatMap((card) => card.artworks.map((artwork, index) => ({ card, artwork, index })))
+        .sort((first, second) => first.index - second.index)
+        .slice(0, count);
+    await app.page.evaluate(
+        (entries) =>
+            entries.forEach(({ card, artwork }) => window.preview.managers.artworks.addFavorite(card, artwork)),
+        favorites.reverse()
+    );
 }

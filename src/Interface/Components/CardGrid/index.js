@@ -5,14 +5,18 @@ import styles, { COLUMN_GAP } from './style';
 import { useLayoutSize } from 'Interface/hooks/useLayoutSize';
 import { sizes } from 'res/themes';
 
-function getColumnLayout(gridWidth, minItemWidth) {
+const MIN_WIDE_GRID_WIDTH = 600;
+const MIN_ITEM_WIDTHS = { small: { narrow: 92, wide: 132 }, large: { narrow: 140, wide: 170 } };
+
+function getColumnLayout(gridWidth, cardSize) {
+    const minItemWidth = MIN_ITEM_WIDTHS[cardSize][gridWidth < MIN_WIDE_GRID_WIDTH ? 'narrow' : 'wide'];
     const rowWidth = gridWidth - 2 * sizes.pagePadding + COLUMN_GAP;
     const columnCount = Math.max(2, Math.floor(rowWidth / (minItemWidth + COLUMN_GAP)));
     return { columnCount, itemWidth: rowWidth / columnCount - COLUMN_GAP };
 }
 
-function SizedGrid({ width, minItemWidth, renderCard, ...listProps }) {
-    const { columnCount, itemWidth } = getColumnLayout(width, minItemWidth);
+function SizedGrid({ width, cardSize = 'small', renderCard, ...listProps }) {
+    const { columnCount, itemWidth } = getColumnLayout(width, cardSize);
     return (
         <FlashList
             numColumns={columnCount}
@@ -21,13 +25,17 @@ function SizedGrid({ width, minItemWidth, renderCard, ...listProps }) {
             keyboardShouldPersistTaps='handled'
             contentContainerStyle={styles.content}
             ListHeaderComponentStyle={styles.fullRow}
-            ListFooterComponentStyle={styles.fullRow}
+            ListEmptyComponentStyle={styles.fullRow}
             {...listProps}
         />
     );
 }
 
-/** A virtualized grid with as many columns as fit. Calls `renderCard(item, width)`; other props go to FlashList. */
+/**
+ * A virtualized grid with as many columns as fit. Other props go to FlashList.
+ *
+ * @param {{ cardSize?: 'small' | 'large', renderCard: (item: object, width: number) => React.ReactNode }} props
+ */
 export function CardGrid(props) {
     const [size, handleLayout] = useLayoutSize();
     return (

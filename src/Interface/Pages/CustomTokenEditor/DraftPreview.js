@@ -3,14 +3,17 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import styles from './style';
+import { useManagerState } from 'App/AppContext';
 import { createCustomCard } from 'Domain/Cards/customToken';
 import { truncateDraft } from 'Domain/Cards/tokenDraft';
 import { Text } from 'Interface/Components';
 import { PrintPreview } from 'Interface/Widgets';
 
-/** Previews the draft with the photo at `photoPath`, or with its first photo when it has no such photo. */
-export function DraftPreview({ control, photoPath, width }) {
+const PAPER_WIDTHS = { phone: 160, tablet: 250 };
+
+export function DraftPreview({ control, photoPath }) {
     const { t } = useTranslation();
+    const width = useManagerState('navigation', (state) => (state.isTablet ? PAPER_WIDTHS.tablet : PAPER_WIDTHS.phone));
     const draft = useWatch({ control });
     const name = draft.name.trim() || t('tokenEditor.unnamed');
     const card = createCustomCard({ ...truncateDraft({ ...draft, name }), id: 'draft' });

@@ -3,8 +3,8 @@ import { StyleSheet } from 'react-native';
 import { colors, radii, sizes } from 'res/themes';
 
 export default StyleSheet.create({
-    columns: { flexDirection: 'row', gap: 18 },
-    fieldColumn: { flex: 1, gap: 14 },
+    columns: { flexDirection: 'row', gap: 14 },
+    column: { flex: 1 },
     field: { gap: 6 },
     colorRow: { flexDirection: 'row', gap: 8 },
     colorOption: {
@@ -19,10 +19,14 @@ export default StyleSheet.create({
         backgroundColor: colors.surface
     },
     photoGrid: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
+    emptyGrid: { flex: 1, alignContent: 'stretch' },
     locked: { pointerEvents: 'none' },
-    photoTile: { width: 98, height: 98, padding: 2, borderRadius: 12, borderWidth: 2, borderColor: colors.border },
+    photoCell: { width: '47%', minHeight: 92 },
+    photoTile: { flex: 1, padding: 2, borderRadius: 12, borderWidth: 2, borderColor: colors.border },
     selectedTile: { borderColor: colors.highlight },
     addTile: {
+        flexGrow: 1,
+        borderRadius: 12,
         alignItems: 'center',
         justifyContent: 'center',
         gap: 4,

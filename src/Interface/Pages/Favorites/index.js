@@ -7,12 +7,10 @@ import { View } from 'react-native';
 import { FavoriteTile } from './FavoriteTile';
 import styles from './style';
 import { useFavorites } from './useFavorites';
-import { useManagers, useManagerState } from 'App/AppContext';
+import { useManagers } from 'App/AppContext';
 import { Button, CardGrid, EmptyState, LoadingState, Page, Text } from 'Interface/Components';
 import { CardDataGate, PrintProgress } from 'Interface/Widgets';
 import { colors } from 'res/themes';
-
-const MIN_TILE_WIDTHS = { phone: 140, tablet: 170 };
 
 function NoFavorites() {
     const { t } = useTranslation();
@@ -40,7 +38,6 @@ function Placeholder({ isLoading, hasStoredFavorites }) {
 export function Favorites() {
     const { t } = useTranslation();
     const { navigation } = useManagers();
-    const isTablet = useManagerState('navigation', (state) => state.isTablet);
     const { entries, hasStoredFavorites, requestId, printEntry, printAll, removeEntry } = useFavorites();
     const hasEntries = entries?.length > 0;
 
@@ -65,7 +62,7 @@ export function Favorites() {
             {hasEntries ? (
                 <CardGrid
                     data={entries}
-                    minItemWidth={isTablet ? MIN_TILE_WIDTHS.tablet : MIN_TILE_WIDTHS.phone}
+                    cardSize='large'
                     keyExtractor={({ artwork }) => artwork.id}
                     renderCard={(entry, width) => (
                         <FavoriteTile entry={entry} width={width} onPrint={printEntry} onRemove={removeEntry} />

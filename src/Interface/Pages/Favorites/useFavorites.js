@@ -2,9 +2,8 @@ import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useManagers, useManagerState } from 'App/AppContext';
+import { MAX_UNCONFIRMED_QUANTITY } from 'Constants/cards';
 import { useAsyncResult } from 'Interface/hooks/useAsyncResult';
-
-const MAX_UNCONFIRMED_PRINT_COUNT = 10;
 
 export function useFavorites() {
     const { t } = useTranslation();
@@ -28,7 +27,7 @@ export function useFavorites() {
     }
 
     async function printAll() {
-        if (entries.length > MAX_UNCONFIRMED_PRINT_COUNT && !(await confirmPrintAll())) return;
+        if (entries.length > MAX_UNCONFIRMED_QUANTITY && !(await confirmPrintAll())) return;
         setRequestId(favorites.printEntries(entries));
     }
 

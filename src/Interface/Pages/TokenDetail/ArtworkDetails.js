@@ -4,22 +4,28 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import styles from './style';
-import { Banner, IconButton, ManaText, Panel, Text } from 'Interface/Components';
+import { IconButton, ManaText, Panel, Text } from 'Interface/Components';
 import { describeArtwork } from 'Interface/format/describeArtwork';
+import { useCachedImage } from 'Interface/hooks/useCachedImage';
 
 function ArtworkCredit({ slides, index, onSelectIndex }) {
     const { t } = useTranslation();
     const { artwork } = slides[index];
-    const position = t('tokens.detail.position', { number: index + 1, total: slides.length });
+    const hasOtherSlides = slides.length > 1;
+    const position = hasOtherSlides && t('tokens.detail.position', { number: index + 1, total: slides.length });
+    const renderStepButton = (icon, label, targetIndex) =>
+        hasOtherSlides && (
+            <IconButton
+                icon={icon}
+                label={label}
+                isDisabled={!slides[targetIndex]}
+                onPress={() => onSelectIndex(targetIndex)}
+            />
+        );
 
     return (
         <View style={styles.creditRow}>
-            <IconButton
-                icon={ChevronLeft}
-                label={t('tokens.detail.previous')}
-                isDisabled={index === 0}
-                onPress={() => onSelectIndex(index - 1)}
-            />
+            {renderStepButton(ChevronLeft, t('tokens.detail.previous'), index - 1)}
             <View style={styles.fill}>
                 <Text variant='strong' isCentered>
                     {describeArtwork(artwork)}
@@ -28,32 +34,36 @@ function ArtworkCredit({ slides, index, onSelectIndex }) {
                     {[artwork.setName, position].filter(Boolean).join(' · ')}
                 </Text>
             </View>
-            <IconButton
-                icon={ChevronRight}
-                label={t('tokens.detail.next')}
-                isDisabled={index === slides.length - 1}
-                onPress={() => onSelectIndex(index + 1)}
-            />
+            {renderStepButton(ChevronRight, t('tokens.detail.next'), index + 1)}
         </View>
     );
 }
 
-export function ArtworkDetails({ card, slides, index, onSelectIndex }) {
+function getHint(slides, index, isImageMissing) {
+    if (!slides[index].artwork?.images.length) return { name: 'noArtwork', color: 'textSecondary' };
+    if (isImageMissing) return { name: 'notDownloaded', color: 'warning' };
+    if (slides.every(({ isSkipped }) => isSkipped)) return { name: 'allExcluded', color: 'warning' };
+    return { name: 'gestures', color: 'textSecondary' };
+}
+
+function ArtworkHint({ slides, index }) {
     const { t } = useTranslation();
+    const { uri, hasFailed } = useCachedImage(slides[index].artwork?.images[0]?.normal);
+    const { name, color } = getHint(slides, index, hasFailed && !uri);
+    return (
+        <Text aria-live='polite' variant='caption' color={color} isCentered>
+            {t(`tokens.hints.${name}`)}
+        </Text>
+    );
+}
+
+export function ArtworkDetails({ card, slides, index, onSelectIndex }) {
     const [{ typeLine, text, power, toughness }] = card.faces;
-    const hasArtworks = card.artworks.length > 0;
-    const hasEligibleArtwork = slides.some(({ status }) => status === 'eligible' || status === 'pinned');
 
     return (
         <View style={styles.details}>
-            {hasArtworks && <ArtworkCredit slides={slides} index={index} onSelectIndex={onSelectIndex} />}
-            {hasEligibleArtwork ? (
-                <Text variant='caption' color='textSecondary' isCentered>
-                    {hasArtworks ? t('tokens.detail.gestureHint') : t('tokens.detail.noArtwork')}
-                </Text>
-            ) : (
-                <Banner message={t('tokens.detail.allExcluded')} />
-            )}
+            {card.artworks.length > 0 && <ArtworkCredit slides={slides} index={index} onSelectIndex={onSelectIndex} />}
+            <ArtworkHint slides={slides} index={index} />
             <Panel style={styles.rulesPanel}>
                 <View style={styles.typeRow}>
                     <Text variant='captionStrong' style={styles.fill}>

@@ -3,9 +3,9 @@ import { View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 
 import { ArtworkSlide } from './ArtworkSlide';
+import { describeSlide } from './describeSlide';
 import styles from './style';
 import { useArtworkPager } from './useArtworkPager';
-import { describeArtwork } from 'Interface/format/describeArtwork';
 
 /** Returns the props that make the pager one adjustable element, with an action for each of its gestures. */
 function useAccessibilityProps({ slides, index, actions }) {
@@ -20,18 +20,13 @@ function useAccessibilityProps({ slides, index, actions }) {
         pin: actions.togglePin,
         favorite: actions.toggleFavorite
     };
-    const valueParts = [
-        t('tokens.detail.position', { number: index + 1, total: slides.length }),
-        describeArtwork(artwork),
-        status !== 'eligible' && t(`tokens.statuses.${status}`),
-        isFavorite && t('tokens.detail.favorite')
-    ];
+    const position = t('tokens.detail.position', { number: index + 1, total: slides.length });
 
     return {
         accessible: true,
         accessibilityRole: 'adjustable',
         'aria-label': t('tokens.detail.artwork'),
-        'aria-valuetext': valueParts.filter(Boolean).join(', '),
+        'aria-valuetext': `${position}, ${describeSlide(slides[index])}`,
         accessibilityActions: [
             { name: 'increment' },
             { name: 'decrement' },

@@ -6,12 +6,11 @@ import { View } from 'react-native';
 import Animated, { interpolate, useAnimatedStyle, withTiming } from 'react-native-reanimated';
 
 import { NEIGHBOR_SCALE } from './pagerLayout';
-import styles from './style';
+import styles, { DIMMED_OPACITY } from './style';
 import { Icon, Text } from 'Interface/Components';
 import { TokenImage } from 'Interface/Widgets';
 import { durations } from 'res/themes';
 
-const DIMMED_OPACITY = 0.3;
 const NEIGHBOR_OPACITY = 0.7;
 
 function StatusBadge({ status }) {
@@ -29,9 +28,8 @@ function StatusBadge({ status }) {
 }
 
 export function ArtworkSlide({ card, slide, index, position, layout, isDropTarget }) {
-    const { artwork, status, isFavorite } = slide;
+    const { artwork, status, isSkipped, isFavorite } = slide;
     const { width, cardWidth, stride } = layout;
-    const isDimmed = status === 'excluded' || status === 'crossover';
 
     const slideStyle = useAnimatedStyle(() => {
         const offset = index - position.get();
@@ -42,7 +40,7 @@ export function ArtworkSlide({ card, slide, index, position, layout, isDropTarge
         };
     });
     const imageStyle = useAnimatedStyle(() => ({
-        opacity: withTiming(isDimmed ? DIMMED_OPACITY : 1, { duration: durations.fast })
+        opacity: withTiming(isSkipped ? DIMMED_OPACITY : 1, { duration: durations.fast })
     }));
     const heartStyle = useAnimatedStyle(() => ({
         opacity: withTiming(isFavorite ? 1 : 0, { duration: durations.fast }),

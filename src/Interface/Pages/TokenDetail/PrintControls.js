@@ -4,9 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import styles from './style';
+import { MAX_QUANTITY } from 'Constants/cards';
 import { Button, Stepper } from 'Interface/Components';
-
-const MAX_QUANTITY = 100;
 
 export function PrintControls({ onPrint }) {
     const { t } = useTranslation();

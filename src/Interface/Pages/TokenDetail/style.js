@@ -3,6 +3,8 @@ import { StyleSheet } from 'react-native';
 import { PAGER_PADDING } from './pagerLayout';
 import { applyOpacity, colors, radii, sizes } from 'res/themes';
 
+export const DIMMED_OPACITY = 0.3;
+
 const HEART_SIZE = 52;
 
 export default StyleSheet.create({
@@ -32,6 +34,8 @@ export default StyleSheet.create({
         borderRadius: radii.pill,
         backgroundColor: colors.favorite
     },
+    dimmed: { opacity: DIMMED_OPACITY },
+    overviewCaption: { flexDirection: 'row', alignItems: 'center', gap: 4, marginTop: 6 },
     details: {
         width: '100%',
         maxWidth: sizes.maxTextWidth,

@@ -7,10 +7,11 @@ import { findPinnedArtwork, isArtworkEligible } from 'Domain/Cards/artworkSelect
  * @typedef {object} Slide
  * @property {import('Domain/Cards/types').Artwork | null} artwork Null on the only slide of a token without artworks.
  * @property {'pinned' | 'excluded' | 'crossover' | 'eligible'} status
+ * @property {boolean} isSkipped True when the artwork is left out of deals.
  * @property {boolean} isFavorite
  */
 
-const SLIDE_WITHOUT_ARTWORK = { artwork: null, status: 'eligible', isFavorite: false };
+const SLIDE_WITHOUT_ARTWORK = { artwork: null, status: 'eligible', isSkipped: false, isFavorite: false };
 
 function useSlides(card) {
     const { pinnedArtworkIds, excludedArtworkIds, favorites } = useManagerState('artworks', (state) => state);
@@ -23,12 +24,13 @@ function useSlides(card) {
         return excludedArtworkIds.includes(artwork.id) ? 'excluded' : 'crossover';
     }
 
-    if (card.artworks.length === 0) return [SLIDE_WITHOUT_ARTWORK];
-    return card.artworks.map((artwork) => ({
-        artwork,
-        status: getStatus(artwork),
-        isFavorite: favorites.some(({ artworkId }) => artworkId === artwork.id)
-    }));
+    function createSlide(artwork) {
+        const status = getStatus(artwork);
+        const isFavorite = favorites.some(({ artworkId }) => artworkId === artwork.id);
+        return { artwork, status, isSkipped: status === 'excluded' || status === 'crossover', isFavorite };
+    }
+
+    return card.artworks.length > 0 ? card.artworks.map(createSlide) : [SLIDE_WITHOUT_ARTWORK];
 }
 
 function findInitialIndex(slides, artworkId) {

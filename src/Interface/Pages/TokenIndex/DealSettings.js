@@ -6,9 +6,10 @@ import { useManagers, useManagerState } from 'App/AppContext';
 import { DEAL_MODES } from 'Constants/settings';
 import { SegmentedControl, SwitchRow, Text } from 'Interface/Components';
 
-export function DealSettings({ isInline }) {
+export function DealSettings() {
     const { t } = useTranslation();
     const { settings } = useManagers();
+    const isInline = useManagerState('navigation', (state) => state.isTablet);
     const dealMode = useManagerState('settings', (state) => state.dealMode);
     const isCrossoverAllowed = useManagerState('settings', (state) => state.isCrossoverAllowed);
 

@@ -3,15 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard, ScrollView, View } from 'react-native';
 
 import { DealSettings } from './DealSettings';
+import { MissingDataNotice } from './MissingDataNotice';
 import styles from './style';
 import { TokenTile } from './TokenTile';
 import { useTokenIndex } from './useTokenIndex';
-import { useManagers, useManagerState } from 'App/AppContext';
+import { useManagers } from 'App/AppContext';
 import { TOKEN_KINDS } from 'Domain/Cards/tokenKinds';
 import { Button, CardGrid, Chip, EmptyState, SearchField, Text } from 'Interface/Components';
-import { CardDataGate } from 'Interface/Widgets';
-
-const MIN_TILE_WIDTHS = { phone: 92, tablet: 132 };
 
 function KindChips({ selectedKind, onChange }) {
     const { t } = useTranslation();
@@ -54,15 +52,19 @@ function NoResults({ query, onClearFilters }) {
 
 export function TokenBrowser() {
     const { t } = useTranslation();
-    const isTablet = useManagerState('navigation', (state) => state.isTablet);
     const { query, setQuery, kind, setKind, matches, isSearching, gridRef, clearFilters } = useTokenIndex();
 
-    const resultCount =
-        matches.length > 0 ? (
-            <Text aria-live='polite' variant='label' color='textSecondary' style={styles.resultCount}>
-                {t('tokens.index.resultCount', { count: matches.length })}
-            </Text>
-        ) : null;
+    const header = (
+        <>
+            <MissingDataNotice />
+            {!isSearching && <DealSettings />}
+            {isSearching && matches.length > 0 && (
+                <Text aria-live='polite' variant='label' color='textSecondary' style={styles.resultCount}>
+                    {t('tokens.index.resultCount', { count: matches.length })}
+                </Text>
+            )}
+        </>
+    );
 
     return (
         <>
@@ -73,13 +75,11 @@ export function TokenBrowser() {
             <CardGrid
                 ref={gridRef}
                 data={matches}
-                minItemWidth={isTablet ? MIN_TILE_WIDTHS.tablet : MIN_TILE_WIDTHS.phone}
                 keyExtractor={({ token }) => token.id}
                 renderCard={({ token, artist }, width) => <TokenTile token={token} artist={artist} width={width} />}
                 onScrollBeginDrag={Keyboard.dismiss}
-                ListHeaderComponent={isSearching ? resultCount : <DealSettings isInline={isTablet} />}
+                ListHeaderComponent={header}
                 ListEmptyComponent={<NoResults query={query} onClearFilters={clearFilters} />}
-                ListFooterComponent={<CardDataGate />}
             />
         </>
     );

@@ -5,6 +5,7 @@ import { sizes } from 'res/themes';
 export default StyleSheet.create({
     search: { paddingHorizontal: sizes.pagePadding },
     chips: { gap: 8, paddingHorizontal: sizes.pagePadding, paddingVertical: 8 },
+    notice: { paddingBottom: 12 },
     dealSettings: { paddingBottom: 6 },
     dealMode: { gap: 6 },
     inlineSettings: { flexDirection: 'row', justifyContent: 'space-between', gap: 32, paddingBottom: 16 },

@@ -5,6 +5,7 @@ import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, Image, View } from 'react-native';
 
+import { DraftPreview } from './DraftPreview';
 import styles from './style';
 import { useAdapters, useManagers } from 'App/AppContext';
 import { MAX_PHOTO_COUNT } from 'Domain/Cards/tokenDraft';
@@ -16,7 +17,7 @@ function PhotoTile({ path, number, isSelected, onSelect, onRemove }) {
     const { t } = useTranslation();
     const { files } = useAdapters();
     return (
-        <View>
+        <View style={styles.photoCell}>
             <Touchable
                 aria-label={t('tokenEditor.photos.preview', { number })}
                 aria-selected={isSelected}
@@ -25,15 +26,17 @@ function PhotoTile({ path, number, isSelected, onSelect, onRemove }) {
             >
                 <Image source={{ uri: files.getFileUri(path) }} style={styles.photo} />
             </Touchable>
-            <Touchable
-                aria-label={t('tokenEditor.photos.remove', { number })}
-                onPress={onRemove}
-                style={styles.removeButton}
-            >
-                <View style={styles.removeBadge}>
-                    <Icon icon={X} size={16} color='textPrimary' />
-                </View>
-            </Touchable>
+            {isSelected && (
+                <Touchable
+                    aria-label={t('tokenEditor.photos.remove', { number })}
+                    onPress={onRemove}
+                    style={styles.removeButton}
+                >
+                    <View style={styles.removeBadge}>
+                        <Icon icon={X} size={16} color='textPrimary' />
+                    </View>
+                </Touchable>
+            )}
         </View>
     );
 }
@@ -45,7 +48,7 @@ function AddPhotoTile({ isBusy, onPress }) {
             aria-label={t('tokenEditor.photos.add')}
             isDisabled={isBusy}
             onPress={onPress}
-            style={[styles.photoTile, styles.addTile]}
+            style={[styles.photoCell, styles.addTile]}
         >
             {isBusy ? <ActivityIndicator color={colors.link} /> : <Icon icon={ImagePlus} size={26} />}
             <Text variant='caption' color='link' maxFontSizeMultiplier={1.2} isCentered>
@@ -55,11 +58,13 @@ function AddPhotoTile({ isBusy, onPress }) {
     );
 }
 
-export function PhotoField({ control, selectedPath, onSelect }) {
+/** The print preview beside the draft's photos. The selected photo is the one that is previewed and removable. */
+export function ArtworkSection({ control }) {
     const { t } = useTranslation();
     const { permissions } = useAdapters();
     const { tokenEditor } = useManagers();
     const { field } = useController({ control, name: 'photoPaths' });
+    const [selectedPath, setSelectedPath] = useState(null);
     const [isPicking, setIsPicking] = useState(false);
     const [errorCode, setErrorCode] = useState(null);
     const paths = field.value;
@@ -70,16 +75,36 @@ export function PhotoField({ control, selectedPath, onSelect }) {
         setIsPicking(true);
         const result = await tokenEditor.pickPhotos(MAX_PHOTO_COUNT - paths.length);
         field.onChange([...paths, ...result.paths]);
-        onSelect(result.paths[0] ?? selectedPath);
+        setSelectedPath(result.paths[0] ?? selectedPath);
         setErrorCode(result.errorCode);
         setIsPicking(false);
     }
 
     return (
-        <View style={styles.field}>
-            <Text variant='caption' color='textSecondary'>
-                {t('tokenEditor.fields.photos', { maxCount: MAX_PHOTO_COUNT })}
-            </Text>
+        <>
+            <View style={styles.columns}>
+                <DraftPreview control={control} photoPath={previewedPath} />
+                <View style={[styles.field, styles.column]}>
+                    <Text variant='caption' color='textSecondary'>
+                        {t('tokenEditor.fields.photos', { maxCount: MAX_PHOTO_COUNT })}
+                    </Text>
+                    <View
+                        style={[styles.photoGrid, paths.length === 0 && styles.emptyGrid, isPicking && styles.locked]}
+                    >
+                        {paths.map((path, index) => (
+                            <PhotoTile
+                                key={path}
+                                path={path}
+                                number={index + 1}
+                                isSelected={path === previewedPath}
+                                onSelect={() => setSelectedPath(path)}
+                                onRemove={() => field.onChange(paths.filter((otherPath) => otherPath !== path))}
+                            />
+                        ))}
+                        {paths.length < MAX_PHOTO_COUNT && <AddPhotoTile isBusy={isPicking} onPress={addPhotos} />}
+                    </View>
+                </View>
+            </View>
             {errorCode !== null && (
                 <Banner
                     tone='warning'
@@ -87,19 +112,6 @@ export function PhotoField({ control, selectedPath, onSelect }) {
                     action={errorCode === 'permissionDenied' ? settingsAction : undefined}
                 />
             )}
-            <View style={[styles.photoGrid, isPicking && styles.locked]}>
-                {paths.map((path, index) => (
-                    <PhotoTile
-                        key={path}
-                        path={path}
-                        number={index + 1}
-                        isSelected={path === previewedPath}
-                        onSelect={() => onSelect(path)}
-                        onRemove={() => field.onChange(paths.filter((otherPath) => otherPath !== path))}
-                    />
-                ))}
-                {paths.length < MAX_PHOTO_COUNT && <AddPhotoTile isBusy={isPicking} onPress={addPhotos} />}
-            </View>
-        </View>
+        </>
     );
 }
