@@ -1,15 +1,14 @@
-// Usage: npm run licenses
+// Usage: npm run bundle && npm run licenses
 // Writes res/licenses/index.json, which the Licenses page shows: one entry per font license in res/licenses, and one
-// per package that is a dependency of the app or has a module in its release bundle.
+// per package that is a dependency of the app or has a module in a release bundle.
 import { readdirSync, readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
-
-import { buildGraph, loadConfig } from 'metro';
 
 import { dependencies } from '../package.json';
 
 const PROJECT_DIRECTORY = path.join(__dirname, '..');
 const LICENSE_DIRECTORY = path.join(PROJECT_DIRECTORY, 'res/licenses');
+const PLATFORMS = ['ios', 'android'];
 const PACKAGE_DIRECTORY_PATTERN = /^.*\/node_modules\/(@[^/]+\/)?[^/]+/;
 
 /** Joins the hard-wrapped lines of each paragraph, so that the text wraps at the width of the screen. */
@@ -37,11 +36,13 @@ function describePackage(directory) {
     return { name, license, text };
 }
 
-async function listPackageDirectories() {
-    const config = await loadConfig({ cwd: PROJECT_DIRECTORY });
-    const entries = [path.join(PROJECT_DIRECTORY, 'index.js')];
-    const graph = await buildGraph(config, { entries, platform: 'android', dev: false });
-    const bundledDirectories = [...graph.dependencies.keys()].flatMap(
+function listBundledModules(platform) {
+    const sourceMapPath = path.join(PROJECT_DIRECTORY, 'build', platform, 'index.bundle.map');
+    return JSON.parse(readFileSync(sourceMapPath, 'utf8')).sources;
+}
+
+function listPackageDirectories() {
+    const bundledDirectories = PLATFORMS.flatMap(listBundledModules).flatMap(
         (modulePath) => modulePath.replaceAll(path.sep, '/').match(PACKAGE_DIRECTORY_PATTERN)?.[0] ?? []
     );
     const linkedDirectories = Object.keys(dependencies).map((name) =>
@@ -50,11 +51,11 @@ async function listPackageDirectories() {
     return [...new Set([...bundledDirectories, ...linkedDirectories])];
 }
 
-async function generateLicenses() {
+function generateLicenses() {
     const fonts = readdirSync(LICENSE_DIRECTORY)
         .filter((fileName) => fileName.endsWith('.txt'))
         .map(describeFont);
-    const packages = (await listPackageDirectories()).map(describePackage);
+    const packages = listPackageDirectories().map(describePackage);
     const librariesByName = new Map(packages.map((library) => [library.name, library]));
     const libraries = [...librariesByName.keys()].sort().map((name) => librariesByName.get(name));
 

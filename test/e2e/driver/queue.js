@@ -24,6 +24,12 @@ export function enqueueTokens(app, tokenNames, quantity = 1) {
     );
 }
 
+export function waitForJobStart(app) {
+    return app.page.waitForFunction(
+        () => window.preview.managers.printQueue.store.getState().jobs[0]?.status === 'printing'
+    );
+}
+
 export function getJobTitles(app) {
     return app.page.getByTestId('job-row').getByTestId('job-title').allTextContents();
 }
