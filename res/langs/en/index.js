@@ -1,11 +1,16 @@
 import about from './about.json';
+import archenemy from './archenemy.json';
 import board from './board.json';
 import catalog from './catalog.json';
+import chaosDraft from './chaosDraft.json';
 import common from './common.json';
 import dice from './dice.json';
 import favorites from './favorites.json';
 import game from './game.json';
 import guide from './guide.json';
+import identities from './identities.json';
+import modes from './modes.json';
+import planechase from './planechase.json';
 import printer from './printer.json';
 import prints from './prints.json';
 import queue from './queue.json';
@@ -14,17 +19,23 @@ import shopping from './shopping.json';
 import storage from './storage.json';
 import tokenEditor from './tokenEditor.json';
 import tokens from './tokens.json';
+import treachery from './treachery.json';
 import voice from './voice.json';
 
 export default {
     about,
+    archenemy,
     board,
     catalog,
+    chaosDraft,
     common,
     dice,
     favorites,
     game,
     guide,
+    identities,
+    modes,
+    planechase,
     printer,
     prints,
     queue,
@@ -33,5 +44,6 @@ export default {
     storage,
     tokenEditor,
     tokens,
+    treachery,
     voice
 };

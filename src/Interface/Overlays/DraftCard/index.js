@@ -1,0 +1,53 @@
+import { useTranslation } from 'react-i18next';
+import { useWindowDimensions, View } from 'react-native';
+
+import styles from './style';
+import { CARD_ASPECT_RATIO } from 'Constants/cards';
+import { ButtonRow, Dialog, ManaText, Text } from 'Interface/Components';
+import { useCard } from 'Interface/hooks/useCard';
+import { CardImage } from 'Interface/Widgets';
+
+const IMAGE_HEIGHT_FRACTION = 0.4;
+
+function FaceText({ face }) {
+    const stats = face.power === null ? face.loyalty : `${face.power}/${face.toughness}`;
+    return (
+        <View>
+            <View style={styles.typeRow}>
+                <Text variant='captionStrong' style={styles.typeLine}>
+                    {[face.typeLine, stats].filter(Boolean).join(' · ')}
+                </Text>
+                <ManaText>{face.manaCost}</ManaText>
+            </View>
+            <ManaText variant='caption'>{face.text}</ManaText>
+        </View>
+    );
+}
+
+/** One card of an on-screen draft. Closes with true when the player picks it. */
+export function DraftCard({ setCard, isPickable, onClose }) {
+    const { t } = useTranslation();
+    const { height } = useWindowDimensions();
+    const { card } = useCard(setCard.cardId);
+    const printing = card?.printings.find(({ printingId }) => printingId === setCard.printingId);
+    const closeButton = { label: t('common.close'), variant: 'secondary', onPress: onClose };
+    const pickButton = { label: t('chaosDraft.screen.pick'), onPress: () => onClose(true) };
+
+    return (
+        <Dialog
+            title={setCard.name}
+            footer={<ButtonRow buttons={isPickable ? [closeButton, pickButton] : [closeButton]} />}
+            onClose={onClose}
+        >
+            <CardImage
+                source={printing?.images[0]?.normal ?? null}
+                face={card?.faces[0]}
+                width={height * IMAGE_HEIGHT_FRACTION * CARD_ASPECT_RATIO}
+                style={styles.image}
+            />
+            {card?.faces.map((face, index) => (
+                <FaceText key={index} face={face} />
+            ))}
+        </Dialog>
+    );
+}

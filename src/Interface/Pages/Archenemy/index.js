@@ -1,0 +1,60 @@
+import ScrollText from 'lucide-react-native/icons/scroll-text';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { OngoingSchemes } from './OngoingSchemes';
+import styles from './style';
+import { useManagers, useManagerState } from 'App/AppContext';
+import { getActiveCard } from 'Domain/Modes/modeState';
+import { Button, EmptyState, Text } from 'Interface/Components';
+import { useModeState } from 'Interface/hooks/useModeState';
+import { ModeCard, ModeIntro, ModePage, SeatBadge } from 'Interface/Widgets';
+import { modePalettes } from 'res/themes/modes';
+
+export function Archenemy() {
+    const { t } = useTranslation();
+    const { modes } = useManagers();
+    const modeState = useModeState('archenemy');
+    const activeScheme = useManagerState('game', (state) => getActiveCard(state.game));
+    if (!modeState) return <ModeIntro mode='archenemy' />;
+
+    const { archenemyIndex, deck, ongoingSchemes } = modeState;
+    const footer = (
+        <>
+            <View style={styles.statusRow}>
+                <SeatBadge seatIndex={archenemyIndex} size={24} />
+                <Text variant='captionStrong' style={styles.fill}>
+                    {t('archenemy.status', { seatNumber: archenemyIndex + 1 })}
+                </Text>
+                <Text variant='caption' color='textSecondary'>
+                    {t('archenemy.deckCount', { cardCount: deck.length })}
+                </Text>
+            </View>
+            <Button
+                icon={ScrollText}
+                label={t('archenemy.draw')}
+                isDisabled={deck.length === 0}
+                onPress={modes.drawScheme}
+            />
+        </>
+    );
+
+    return (
+        <ModePage isWide mode='archenemy' footer={footer}>
+            {activeScheme ? (
+                <ModeCard mode='archenemy' cardId={activeScheme.cardId} name={activeScheme.name}>
+                    {ongoingSchemes.length > 0 && (
+                        <OngoingSchemes schemes={ongoingSchemes} activeKey={activeScheme.key} />
+                    )}
+                </ModeCard>
+            ) : (
+                <EmptyState
+                    icon={ScrollText}
+                    tint={modePalettes.archenemy.light}
+                    title={t('archenemy.empty.title')}
+                    message={t('archenemy.empty.message')}
+                />
+            )}
+        </ModePage>
+    );
+}

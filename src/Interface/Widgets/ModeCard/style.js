@@ -1,0 +1,26 @@
+import { StyleSheet } from 'react-native';
+
+import { colors, radii, sizes } from 'res/themes';
+
+const MIN_DETAILS_WIDTH = 300;
+
+export default StyleSheet.create({
+    container: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-start', justifyContent: 'center', gap: 16 },
+    imageFrame: { alignItems: 'center', justifyContent: 'center', overflow: 'hidden', borderRadius: radii.panel },
+    placeholder: { gap: 12, padding: 16, borderWidth: 1 },
+    turnedImage: { transform: [{ rotate: '90deg' }] },
+    details: { flexGrow: 1, flexShrink: 1, flexBasis: MIN_DETAILS_WIDTH, gap: 16 },
+    heading: { flexDirection: 'row', alignItems: 'center', gap: 12 },
+    headingTexts: { flex: 1 },
+    printButton: { minHeight: sizes.touchTarget },
+    paragraphs: { marginHorizontal: -8, marginVertical: -4 },
+    paragraph: {
+        paddingHorizontal: 7,
+        paddingVertical: 3,
+        borderRadius: radii.button,
+        borderWidth: 1,
+        borderColor: colors.transparent
+    },
+    highlightedParagraph: { borderColor: colors.warning, backgroundColor: colors.warningSurface },
+    tabletText: { fontSize: 20, lineHeight: 29 }
+});
