@@ -1,6 +1,8 @@
 import { createTestNetwork } from './cardServer/createTestNetwork';
 import { createBulkFile } from './cardServer/sampleCards';
+import { createFakeDownloader } from './fakes/createFakeDownloader';
 import { createFakeFileSystem } from './fakes/createFakeFileSystem';
+import { createFakeOutputDevices } from './fakes/createFakeOutputDevices';
 import { nodeEventLoop } from './fakes/nodeEventLoop';
 import { createCatalogManager } from 'Managers/CatalogManager';
 import { createImageManager } from 'Managers/ImageManager';
@@ -22,15 +24,17 @@ function createImmediateClock() {
 }
 
 /** Starts the catalog and image managers alone. Pass the `entries` of an earlier file system to simulate a restart. */
-export async function createCatalogFixture({ network = createTestNetwork(), entries } = {}) {
-    const fileSystem = createFakeFileSystem({ entries, fetchUrl: network.fetchUrl });
+export async function createCatalogFixture({ network = createTestNetwork(), entries, platform } = {}) {
+    const fileSystem = createFakeFileSystem({ entries, platform });
+    Object.assign(fileSystem, createFakeDownloader({ fileSystem, platform, fetchUrl: network.fetchUrl }));
     const files = createFileAdapter(fileSystem);
     const clock = createImmediateClock();
     const adapters = {
         files,
         clock,
         eventLoop: nodeEventLoop,
-        http: createHttpAdapter(network.axios, { files, clock })
+        http: createHttpAdapter(network.axios, { files, clock }),
+        ...createFakeOutputDevices()
     };
     const notices = { showNotice: jest.fn() };
     const wakeLock = { setWakeLock: jest.fn() };
@@ -51,8 +55,8 @@ export async function createCatalogFixture({ network = createTestNetwork(), entr
 }
 
 /** Returns a fixture that has downloaded `records`, or the sample cards. */
-export async function createDownloadedFixture(records) {
-    const fixture = await createCatalogFixture();
+export async function createDownloadedFixture(records, options) {
+    const fixture = await createCatalogFixture(options);
     if (records) fixture.network.publishBulkFile(createBulkFile(records));
     await fixture.catalog.updateCardData();
     fixture.network.requests.length = 0;

@@ -52,10 +52,12 @@ export async function downloadCatalog(adapters, bulkEntry, { signal, onProgress 
     }
 
     const directory = await createGeneration(files);
-    const options = { directory, bulkPath: `${directory}/bulk.jsonl.gz`, signal, onProgress };
+    // The name is unique because, on Android, a cancelled download can still open its file.
+    const bulkPath = `${directory}/bulk-${clock.getTime()}.jsonl.gz`;
+    const options = { directory, bulkPath, signal, onProgress };
     await downloadBulkFile(adapters, bulkEntry, options);
     const counts = await importBulkFile(adapters, options);
-    await files.removePath(options.bulkPath);
+    await files.removePath(bulkPath);
 
     const manifest = { ...counts, dataVersion: bulkEntry.dataVersion, updatedAt: clock.getTime() };
     const catalog = await openCatalog(files, directory, manifest);

@@ -10,8 +10,8 @@ const loadNames = async ({ catalog }) => (await catalog.loadCardList()).names;
 const listPaths = ({ fileSystem }) => [...fileSystem.entries.keys()].sort();
 
 /** Returns a fixture that holds Old Bear while the server offers New Bear. */
-async function createOutdatedFixture() {
-    const fixture = await createDownloadedFixture([OLD_CARD]);
+async function createOutdatedFixture(options) {
+    const fixture = await createDownloadedFixture([OLD_CARD], options);
     fixture.network.publishBulkFile(NEW_BULK_FILE);
     return fixture;
 }
@@ -136,8 +136,8 @@ describe('an update', () => {
         expect(fixture.catalog.store.getState()).toMatchObject({ status: 'ready', skippedCount: 5 });
     });
 
-    it('starts an interrupted download again', async () => {
-        const fixture = await createOutdatedFixture();
+    it.each(['ios', 'android'])('starts an interrupted download again on %s', async (platform) => {
+        const fixture = await createOutdatedFixture({ platform });
         replaceBulkReply(
             fixture,
             jest.fn((sendRequest) => sendRequest()).mockImplementationOnce(createInterruptedReply)

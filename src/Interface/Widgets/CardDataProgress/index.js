@@ -6,18 +6,29 @@ import styles from './style';
 import { useManagerState } from 'App/AppContext';
 import { ProgressBar, Text } from 'Interface/Components';
 
-/** The bar, size and time left of the running card data update. Draws nothing without one. */
+/** The bars, size and time left of the running card data update. Draws nothing without one. */
 export function CardDataProgress({ style }) {
     const { t } = useTranslation();
     const update = useManagerState('catalog', (state) => state.update);
     if (!update) return null;
 
-    const { fraction, status, timeLeft } = describeProgress(update, t);
+    const { downloadFraction, importFraction, status, timeLeft } = describeProgress(update, t);
     return (
         <View style={[styles.container, style]}>
-            <ProgressBar hasGradient fraction={fraction} label={t(`catalog.phases.${update.phase}.title`)} />
-            <View style={styles.captions}>
-                <Text variant='caption' color={update.retryCause ? 'warning' : 'textSecondary'} style={styles.status}>
+            <View style={styles.row}>
+                <View style={styles.cell}>
+                    <ProgressBar
+                        hasGradient
+                        fraction={downloadFraction}
+                        label={t('catalog.phases.downloading.title')}
+                    />
+                </View>
+                <View style={styles.cell}>
+                    <ProgressBar hasGradient fraction={importFraction} label={t('catalog.phases.importing.title')} />
+                </View>
+            </View>
+            <View style={styles.row}>
+                <Text variant='caption' color={update.retryCause ? 'warning' : 'textSecondary'} style={styles.cell}>
                     {status}
                 </Text>
                 <Text variant='caption' color='textSecondary'>

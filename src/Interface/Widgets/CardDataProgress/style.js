@@ -2,6 +2,6 @@ import { StyleSheet } from 'react-native';
 
 export default StyleSheet.create({
     container: { alignSelf: 'stretch', gap: 8 },
-    captions: { flexDirection: 'row', gap: 8 },
-    status: { flex: 1 }
+    row: { flexDirection: 'row', gap: 6 },
+    cell: { flex: 1 }
 });

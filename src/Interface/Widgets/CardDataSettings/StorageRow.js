@@ -21,6 +21,7 @@ export function StorageRow() {
         if (isConfirmed) await images.clearImages();
     }
 
+    if (imageCount === 0) return null;
     return (
         <ListRow
             icon={Trash}
@@ -28,7 +29,6 @@ export function StorageRow() {
             subtitle={t('catalog.storage.imageCount', { count: imageCount })}
             value={t('catalog.size', { size })}
             trailingIcon={null}
-            isDisabled={imageCount === 0}
             onPress={confirmRemoval}
         />
     );

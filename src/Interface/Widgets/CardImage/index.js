@@ -1,4 +1,4 @@
-import ImageOff from 'lucide-react-native/icons/image-off';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
 import { Image, View } from 'react-native';
 
 import styles from './style';
@@ -18,7 +18,7 @@ export function CardImage({ source, face, width, style }) {
             {uri ? (
                 <Image testID='card-image' source={{ uri }} fadeDuration={0} style={size} />
             ) : (
-                <CardPlaceholder face={face} icon={hasFailed ? ImageOff : undefined} width={width} />
+                <CardPlaceholder face={face} icon={hasFailed ? CloudOff : undefined} width={width} />
             )}
         </View>
     );
