@@ -1,4 +1,5 @@
 import { buildPhraseIndex, ROW_FLAGS } from './Search/buildPhraseIndex';
+import { getCoarseNgrams } from './Search/ngrams';
 import { getCardPopularity, getTokenPopularity } from './Search/popularity';
 
 /**
@@ -11,6 +12,9 @@ import { getCardPopularity, getTokenPopularity } from './Search/popularity';
  * @property {number} makerCount
  * @property {boolean} isSuggestionOnly
  */
+
+/** Every token, and about the 2,000 most played cards. */
+const MIN_COARSE_POPULARITY = 40;
 
 /** Players drop a leading "The" and join the halves of a split card with "and". */
 function listSpokenNames({ name, aliases }) {
@@ -38,10 +42,15 @@ function listRows(entry) {
 }
 
 /**
- * Returns a generator that yields between short steps and returns the JSON data for openNameIndex.
+ * Yields between short steps, and returns the JSON data for openNameIndex. Popular names are indexed a second time by
+ * coarse n-grams, which find a badly misheard name but would match too many rows of the whole catalog.
  *
  * @param {NameEntry[]} entries
  */
-export function buildNameIndex(entries) {
-    return buildPhraseIndex(entries, listRows);
+export function* buildNameIndex(entries) {
+    const listPopularRows = (entry) => (getPopularity(entry) >= MIN_COARSE_POPULARITY ? listRows(entry) : []);
+    return {
+        allNames: yield* buildPhraseIndex(entries, listRows),
+        popularNames: yield* buildPhraseIndex(entries, listPopularRows, getCoarseNgrams)
+    };
 }

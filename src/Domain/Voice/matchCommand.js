@@ -7,8 +7,8 @@ import { getCertainty, rankTerms } from './Matching/rankTerms';
 import { poolNgrams } from './Search/ngrams';
 
 const SHORTLIST_SIZE = 4;
-const MIN_CERTAINTY = 0.67;
-const MIN_TABLE_TALK_CERTAINTY = 0.8;
+const MIN_CERTAINTY = 0.64;
+const MIN_TABLE_TALK_CERTAINTY = 0.78;
 const MIN_MARGIN = 0.02;
 
 /** Returns the `{ command, argument }` of the first Phrasing that is one. A longer or forced card name wins over it. */
@@ -39,10 +39,10 @@ function isCertain(rankedTerm, queriesByHypothesis) {
 }
 
 /** Returns the `{ command, argument, score }` that the utterance sounds like beyond doubt, or null. */
-export function matchSimilarCommand({ phrasingsByHypothesis, encodePhrase }, { commandIndex }) {
+export function matchSimilarCommand({ phrasingsByHypothesis, encodePhrase }, { commands }) {
     const queriesByHypothesis = phrasingsByHypothesis.map((phrasings) => listPlainQueries(phrasings, encodePhrase));
     const ngramPool = poolNgrams(queriesByHypothesis.flat().map(({ phrase }) => phrase));
-    const rankedTerms = rankTerms(commandIndex.findSimilarTerms(ngramPool, SHORTLIST_SIZE), queriesByHypothesis);
+    const rankedTerms = rankTerms(commands.findSimilarTerms(ngramPool, SHORTLIST_SIZE), queriesByHypothesis);
     if (rankedTerms.length === 0 || !isCertain(rankedTerms[0], queriesByHypothesis)) return null;
 
     const [best, ...others] = rankedTerms.map(readCommand);

@@ -4,6 +4,7 @@ import { normalizeSpeech } from './Grammar/spokenText';
 import { matchCards } from './matchCards';
 import { matchExactCommand, matchSimilarCommand } from './matchCommand';
 import { createPhraseEncoder } from './Search/phrase';
+import { MAX_QUANTITY } from 'Constants/cards';
 
 /**
  * @typedef {object} CardIntent
@@ -21,7 +22,6 @@ import { createPhraseEncoder } from './Search/phrase';
  */
 
 export const MAX_UTTERANCE_LENGTH = 200;
-export const MAX_QUANTITY = 100;
 
 const MAX_HYPOTHESIS_COUNT = 5;
 const MADE_TOKENS_PATTERN = /^(?:all (?:the )?)?tokens? (?:for|four|4|from|of) (.+)/;

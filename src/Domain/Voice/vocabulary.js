@@ -1,15 +1,18 @@
+import { buildNameIndex } from './buildNameIndex';
 import { COMMAND_PHRASES } from './Grammar/commands';
 import { normalizeSpeech, removeSpaces } from './Grammar/spokenText';
 import { openNameIndex } from './openNameIndex';
 import { buildPhraseIndex, MAX_POPULARITY } from './Search/buildPhraseIndex';
+import { openPhraseIndex } from './Search/openPhraseIndex';
 import { getTokenPopularity } from './Search/popularity';
 import { mapInSteps } from 'Utils/timeSlicing';
 
 /**
  * @typedef {object} Vocabulary Everything that a request can name.
- * @property {object[]} nameIndexes The catalog's names, then the custom tokens' names.
- * @property {object} descriptionIndex Token descriptions, such as "2 2 drake with flying".
- * @property {object} commandIndex Its ids are indexes into COMMAND_PHRASES.
+ * @property {object} catalogNames This and the next three are opened phrase indexes.
+ * @property {object} customNames
+ * @property {object} descriptions Token descriptions, such as "2 2 drake with flying".
+ * @property {object} commands Its ids are indexes into COMMAND_PHRASES.
  * @property {Map<string, object>} tokenById The searchable fields of each token.
  * @property {Set<string>} tokenWords The words of every token's name and type line.
  * @property {Set<string>} knownStats
@@ -17,13 +20,14 @@ import { mapInSteps } from 'Utils/timeSlicing';
  */
 
 const TOKENS_PER_STEP = 50;
+const STOP_WORDS = ['a', 'the', 'of', 'to', 'token'];
 
 function createSearchableToken({ id, face, kinds, makerCount, isCustom }) {
     const name = normalizeSpeech(face.name);
     return {
         id,
         name,
-        words: `${name} ${normalizeSpeech(face.typeLine)}`.split(' '),
+        words: `${name} ${normalizeSpeech(face.typeLine)}`.split(' ').filter((word) => !STOP_WORDS.includes(word)),
         stats: face.power === null ? null : `${face.power}/${face.toughness}`,
         colors: face.colors,
         keywords: face.keywords.map((keyword) => removeSpaces(normalizeSpeech(keyword))),
@@ -62,14 +66,14 @@ function listCommandRows([id, { text }]) {
 export function* buildVocabulary(nameIndex, tokenSummaries) {
     const tokens = yield* mapInSteps(tokenSummaries, createSearchableToken, TOKENS_PER_STEP);
     const customTokens = tokens.filter((token) => token.isCustom);
-    const customNameIndex = openNameIndex(yield* buildPhraseIndex(customTokens, (token) => [token]));
     const tokenNames = new Set(tokens.map((token) => token.name));
     // Scryfall lists "Treasure" and "Food" as keywords of the tokens that make them.
     const keywords = tokens.flatMap((token) => token.keywords).filter((keyword) => !tokenNames.has(keyword));
     return {
-        nameIndexes: nameIndex ? [nameIndex, customNameIndex] : [customNameIndex],
-        descriptionIndex: openNameIndex(yield* buildPhraseIndex(tokens, listDescriptionRows)),
-        commandIndex: openNameIndex(yield* buildPhraseIndex([...COMMAND_PHRASES.entries()], listCommandRows)),
+        catalogNames: nameIndex ?? openNameIndex(yield* buildNameIndex([])),
+        customNames: openPhraseIndex(yield* buildPhraseIndex(customTokens, (token) => [token])),
+        descriptions: openPhraseIndex(yield* buildPhraseIndex(tokens, listDescriptionRows)),
+        commands: openPhraseIndex(yield* buildPhraseIndex([...COMMAND_PHRASES.entries()], listCommandRows)),
         tokenById: new Map(tokens.map((token) => [token.id, token])),
         tokenWords: new Set(tokens.flatMap((token) => token.words)),
         knownStats: new Set(tokens.map((token) => token.stats)),

@@ -1,9 +1,8 @@
+import { MAX_UNCONFIRMED_QUANTITY } from 'Constants/cards';
 import { openTokenPicksDocument } from 'Data/User/tokenPicks';
 import { createCardRequest } from 'Domain/Printing/Queue/createJobs';
 import { i18n } from 'Utils/i18n';
 import { normalizeText } from 'Utils/text';
-
-const MAX_UNCONFIRMED_QUANTITY = 10;
 
 /**
  * Prints what a CardIntent names, asks when it is doubtful, and remembers the player's picks. A request is a

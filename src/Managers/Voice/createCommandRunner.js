@@ -37,12 +37,9 @@ export function createCommandRunner({ notices, navigation, game, dice, momir, to
     async function printMomirCreature({ argument: manaValue, heardText }) {
         const print = await momir.printMomirCreature(manaValue);
         if (!print) return refuseCardRequest('noCreature', { heardText, values: { manaValue } });
-        toasts.showPrintToast({
-            ...print,
-            heardText,
-            title: i18n.t('voice.momirCreature', { manaValue, name: print.card.faces[0].name })
-        });
-        return notices.speakFeedback(print.card.faces[0].name);
+        const { name } = print.card.faces[0];
+        toasts.showPrintToast({ ...print, heardText, title: name });
+        return notices.speakFeedback(name);
     }
 
     const handlerByCommand = {

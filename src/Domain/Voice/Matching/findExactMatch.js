@@ -8,7 +8,9 @@ const MAX_SINGULAR_QUANTITY = 20;
 
 function findNamedEntries(reading, vocabulary) {
     const key = removeSpaces(spellDigits(reading.words.join(' ')));
-    const entries = vocabulary.nameIndexes.flatMap((nameIndex) => nameIndex.findExactTerm(key)?.entries ?? []);
+    const entries = [vocabulary.catalogNames, vocabulary.customNames].flatMap(
+        (index) => index.findExactTerm(key)?.entries ?? []
+    );
     return filterEntries(entries, reading, vocabulary);
 }
 

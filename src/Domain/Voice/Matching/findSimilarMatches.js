@@ -2,38 +2,19 @@ import { distance as getEditDistance } from 'fastest-levenshtein';
 
 import { isNumberWord } from '../Grammar/numberWords';
 import { isTableTalk } from '../Grammar/tableTalk';
-import { poolNgrams } from '../Search/ngrams';
 import { filterEntries } from './attributes';
+import { listTerms, MAX_PREFIX_MATCH_COUNT } from './listTerms';
 import { getCertainty, getEvidenceWeight, isPrefixMatch, rankTerms } from './rankTerms';
 
-const NAME_SHORTLIST_SIZE = 36;
-const DESCRIPTION_SHORTLIST_SIZE = 8;
-const MAX_PREFIX_MATCH_COUNT = 3;
 const MAX_TYPO_DISTANCE = 2;
 
 const MIN_SUGGESTION_SCORE = 0.45;
 const MIN_SINGLE_HYPOTHESIS_SCORE = 0.6;
-const MIN_PRINT_CERTAINTY = 0.69;
+const MIN_PRINT_CERTAINTY = 0.7;
+const MIN_TABLE_TALK_CERTAINTY = 0.86;
 const MIN_PRINT_MARGIN = 0.05;
-
-function listNameTerms(nameIndex, queriesByHypothesis, ngramPool) {
-    const terms = [
-        ...queriesByHypothesis[0].flatMap(({ phrase }) =>
-            nameIndex.findTermsByPrefix(phrase.key, MAX_PREFIX_MATCH_COUNT)
-        ),
-        ...queriesByHypothesis.flat().flatMap(({ phrase }) => nameIndex.findExactTerm(phrase.key) ?? []),
-        ...nameIndex.findSimilarTerms(ngramPool, NAME_SHORTLIST_SIZE)
-    ];
-    return [...new Map(terms.map((term) => [term.key, term])).values()];
-}
-
-function listTerms(queriesByHypothesis, { nameIndexes, descriptionIndex }) {
-    const ngramPool = poolNgrams(queriesByHypothesis.flat().map(({ phrase }) => phrase));
-    return [
-        ...nameIndexes.flatMap((nameIndex) => listNameTerms(nameIndex, queriesByHypothesis, ngramPool)),
-        ...descriptionIndex.findSimilarTerms(ngramPool, DESCRIPTION_SHORTLIST_SIZE)
-    ];
-}
+const MAX_COUNTED_MARGIN = 0.2;
+const MARGIN_WEIGHT = 0.5;
 
 function getTier({ query, term }) {
     if (isPrefixMatch(query, term)) return 'prefix';
@@ -68,15 +49,26 @@ function hasUnexplainedNumber({ query, term }) {
     return query.phrase.text.split(' ').some((word) => isNumberWord(word) && !termWords.includes(word));
 }
 
+/** Table talk that is the only hypothesis never prints. Among several, it can be a misheard name. */
+function getMinCertainty({ query }, queriesByHypothesis) {
+    if (query.reading.phrasing.isForced || !isTableTalk(queriesByHypothesis[0][0].phrase.text))
+        return MIN_PRINT_CERTAINTY;
+    return queriesByHypothesis.length === 1 ? Infinity : MIN_TABLE_TALK_CERTAINTY;
+}
+
+/** Returns the lead of `rankedTerm` over the best term with another name. */
+function getMargin({ term, score }, rankedTerms, queriesByHypothesis) {
+    const rivalScore = rankedTerms.find((other) => other.term.key !== term.key)?.score ?? 0;
+    return Math.min(MAX_COUNTED_MARGIN, (score - rivalScore) * getEvidenceWeight(queriesByHypothesis));
+}
+
 function isConfident(rankedTerm, rankedTerms, queriesByHypothesis) {
-    const { score, query, term } = rankedTerm;
-    const isUnrequested = term.entries[0].isSuggestionOnly || isTableTalk(queriesByHypothesis[0][0].phrase.text);
-    if (isUnrequested && !query.reading.phrasing.isForced) return false;
+    if (rankedTerm.term.entries[0].isSuggestionOnly && !rankedTerm.query.reading.phrasing.isForced) return false;
     if (isFirstWordOnly(rankedTerm) || hasUnexplainedNumber(rankedTerm)) return false;
 
-    const minMargin = MIN_PRINT_MARGIN / getEvidenceWeight(queriesByHypothesis);
-    const hasMargin = rankedTerms.every((other) => other.term.key === term.key || score - other.score >= minMargin);
-    return hasMargin && getCertainty(rankedTerm, queriesByHypothesis.length) >= MIN_PRINT_CERTAINTY;
+    const margin = getMargin(rankedTerm, rankedTerms, queriesByHypothesis);
+    const certainty = getCertainty(rankedTerm, queriesByHypothesis.length) + MARGIN_WEIGHT * margin;
+    return margin >= MIN_PRINT_MARGIN && certainty >= getMinCertainty(rankedTerm, queriesByHypothesis);
 }
 
 /** Returns the Matches that look or sound like the hypotheses, best first. */

@@ -1,18 +1,24 @@
 import { hasAttributes, listNameForms, listReadings, readAsName } from '../Grammar/readings';
+import { createComparer } from '../Search/similarity';
 import { formatDescription } from '../vocabulary';
 
 /** A filler or a number may be a misheard syllable, so a name that explains every word is preferred. */
 const OMISSION_PENALTY = 0.08;
 
+function createQuery(reading, phrase, penalty) {
+    return { reading, phrase, comparer: createComparer(phrase), penalty, canBePrefix: false };
+}
+
 /** Returns the Queries for all of a hypothesis and, when it has fillers, for the rest of it. */
 export function listPlainQueries(phrasings, encodePhrase) {
     const longestPhrasing = phrasings.find((phrasing) => phrasing.isForced) ?? phrasings[0];
-    return [...new Set([longestPhrasing, phrasings[phrasings.length - 1]])].map((phrasing) => ({
-        reading: readAsName(phrasing),
-        phrase: encodePhrase(phrasing.text),
-        penalty: phrasing === longestPhrasing ? 0 : OMISSION_PENALTY,
-        canBePrefix: false
-    }));
+    return [...new Set([longestPhrasing, phrasings[phrasings.length - 1]])].map((phrasing) =>
+        createQuery(
+            readAsName(phrasing),
+            encodePhrase(phrasing.text),
+            phrasing === longestPhrasing ? 0 : OMISSION_PENALTY
+        )
+    );
 }
 
 /** The index holds descriptions only with stats. Colors and further keywords narrow the tokens after the match. */
@@ -27,13 +33,7 @@ function listHypothesisQueries(phrasings, vocabulary, encodePhrase) {
         if (reading.quantity === null && !hasAttributes(reading)) continue;
         const phrase = encodePhrase(getQueryText(reading));
         const isNew = phrase.key !== '' && queries.every((query) => query.phrase.key !== phrase.key);
-        if (isNew)
-            queries.push({
-                reading,
-                phrase,
-                penalty: reading.stats === null ? OMISSION_PENALTY : 0,
-                canBePrefix: false
-            });
+        if (isNew) queries.push(createQuery(reading, phrase, reading.stats === null ? OMISSION_PENALTY : 0));
     }
     return queries;
 }

@@ -1,27 +1,26 @@
-import { estimateSimilarity, getSimilarity } from '../Search/similarity';
-
 /**
  * @typedef {object} Query
  * @property {import('../Search/phrase').Phrase} phrase
  * @property {import('../Grammar/readings').Reading} reading
+ * @property {object} comparer The result of createComparer for `phrase`.
  * @property {number} penalty Subtracted from every similarity to `phrase`.
  * @property {boolean} canBePrefix Whether `phrase` may be only the start of a term.
  *
  * @typedef {object} RankedTerm
- * @property {import('../openNameIndex').Term} term
+ * @property {import('../Search/openPhraseIndex').Term} term
  * @property {Query} query The query that is most similar to `term`.
  * @property {number} score The similarity over all hypotheses, less a charge for an unpopular term. At most 1.
  */
 
-const FINALIST_COUNT = 10;
-const ESTIMATED_HYPOTHESIS_COUNT = 3;
+const FINALIST_COUNT = 12;
+const LEADING_HYPOTHESIS_COUNT = 3;
 const BEST_HYPOTHESIS_WEIGHT = 0.3;
 const RARITY_WEIGHT = 0.18;
 const ALIAS_PENALTY = 0.06;
 const TYPICAL_PHONEME_COUNT = 10;
 const MAX_EVIDENCE_PHONEME_COUNT = 20;
 const LENGTH_CERTAINTY_WEIGHT = 0.14;
-const SINGLE_HYPOTHESIS_PENALTY = 0.05;
+const SINGLE_HYPOTHESIS_PENALTY = 0.11;
 const MIN_PREFIX_LENGTH = 3;
 const PREFIX_BASE_SIMILARITY = 0.75;
 
@@ -35,11 +34,14 @@ export function getEvidenceWeight(queriesByHypothesis) {
     return Math.sqrt(Math.max(phonemeCount, MIN_PREFIX_LENGTH) / TYPICAL_PHONEME_COUNT);
 }
 
-function getPrefixSimilarity(phrase, term) {
+function getPrefixSimilarity({ phrase }, term) {
     return PREFIX_BASE_SIMILARITY + ((1 - PREFIX_BASE_SIMILARITY) * phrase.key.length) / term.key.length;
 }
 
-function scoreTerm(term, queriesByHypothesis, comparePhrases, evidenceWeight) {
+const getSoundSimilarity = (query, term) => query.comparer.compareSound(term);
+const getFullSimilarity = (query, term) => query.comparer.compareSoundAndSpelling(term);
+
+function scoreTerm(term, queriesByHypothesis, getSimilarity, evidenceWeight) {
     let bestQuery = null;
     let bestSimilarity = -Infinity;
     let similaritySum = 0;
@@ -48,8 +50,8 @@ function scoreTerm(term, queriesByHypothesis, comparePhrases, evidenceWeight) {
         let hypothesisSimilarity = 0;
         for (let queryIndex = 0; queryIndex < queries.length; queryIndex++) {
             const query = queries[queryIndex];
-            const compare = isPrefixMatch(query, term) ? getPrefixSimilarity : comparePhrases;
-            const similarity = compare(query.phrase, term) - query.penalty;
+            const compare = isPrefixMatch(query, term) ? getPrefixSimilarity : getSimilarity;
+            const similarity = compare(query, term) - query.penalty;
             if (similarity > hypothesisSimilarity) hypothesisSimilarity = similarity;
             if (similarity > bestSimilarity) {
                 bestSimilarity = similarity;
@@ -65,20 +67,20 @@ function scoreTerm(term, queriesByHypothesis, comparePhrases, evidenceWeight) {
 }
 
 /**
- * Returns the best of `terms`, highest score first.
+ * Returns the best of `terms`, highest score first. The sound of the leading hypotheses chooses the finalists.
  *
  * @param {Query[][]} queriesByHypothesis At least one Query for each hypothesis, best hypothesis first.
  * @returns {RankedTerm[]}
  */
 export function rankTerms(terms, queriesByHypothesis) {
     const evidenceWeight = getEvidenceWeight(queriesByHypothesis);
-    const leadingQueries = queriesByHypothesis.slice(0, ESTIMATED_HYPOTHESIS_COUNT);
+    const leadingQueries = queriesByHypothesis.slice(0, LEADING_HYPOTHESIS_COUNT);
     const compareScores = (first, second) => second.score - first.score;
     return terms
-        .map((term) => scoreTerm(term, leadingQueries, estimateSimilarity, evidenceWeight))
+        .map((term) => scoreTerm(term, leadingQueries, getSoundSimilarity, evidenceWeight))
         .sort(compareScores)
         .slice(0, FINALIST_COUNT)
-        .map(({ term }) => scoreTerm(term, queriesByHypothesis, getSimilarity, evidenceWeight))
+        .map(({ term }) => scoreTerm(term, queriesByHypothesis, getFullSimilarity, evidenceWeight))
         .sort(compareScores);
 }
 

@@ -22,9 +22,8 @@ function addToBucket(buckets, row) {
     else if (prefix !== '') buckets.set(prefix, [row]);
 }
 
-function appendRow(columns, postings, { id, phrase, popularity, flags }, isFirstOfKey) {
+function appendRow(columns, postings, { id, phrase, popularity, flags }, ngrams) {
     const rowIndex = columns.ids.length;
-    const ngrams = isFirstOfKey ? getNgrams(phrase) : new Set();
     ngrams.forEach((ngram) => {
         if (!postings.has(ngram)) postings.set(ngram, { gaps: [], lastRowIndex: 0 });
         const posting = postings.get(ngram);
@@ -40,12 +39,12 @@ function appendRow(columns, postings, { id, phrase, popularity, flags }, isFirst
 }
 
 /**
- * Builds the JSON data for openNameIndex: one row per spoken name, sorted by key, and the rows that hold each n-gram.
+ * Builds the JSON data for openPhraseIndex: one row per spoken name, sorted by key, and the rows that hold each n-gram.
  * A posting list is a JSON string of row index gaps, which is parsed on first use. Yields between short steps.
  *
  * @param {(entry: object) => IndexRow[]} listRows
  */
-export function* buildPhraseIndex(entries, listRows) {
+export function* buildPhraseIndex(entries, listRows, getPhraseNgrams = getNgrams) {
     const encodePhrase = createPhraseEncoder();
     const buckets = new Map();
     for (let entryIndex = 0; entryIndex < entries.length; entryIndex++) {
@@ -60,7 +59,9 @@ export function* buildPhraseIndex(entries, listRows) {
     for (const prefix of [...buckets.keys()].sort()) {
         const rows = buckets.get(prefix).sort(compareRows);
         for (let index = 0; index < rows.length; index++) {
-            appendRow(columns, postings, rows[index], rows[index].phrase.key !== rows[index - 1]?.phrase.key);
+            const { phrase } = rows[index];
+            const isFirstOfKey = phrase.key !== rows[index - 1]?.phrase.key;
+            appendRow(columns, postings, rows[index], isFirstOfKey ? getPhraseNgrams(phrase) : new Set());
             if (columns.ids.length % ROWS_PER_STEP === 0) yield;
         }
     }

@@ -1,15 +1,42 @@
-// Recognizers confuse the consonants within each class. Vowels and glides belong to no class.
-const CONSONANT_CLASSES = { P: 'pb', D: 'td', K: 'kg', F: 'fvT', Z: 'sz', J: 'SCj', M: 'm', N: 'nN', L: 'l', R: 'r' };
-const CLASS_BY_PHONEME = Object.fromEntries(
-    Object.entries(CONSONANT_CLASSES).flatMap(([name, phonemes]) => [...phonemes].map((phoneme) => [phoneme, name]))
-);
+import { VOWELS } from './phonemes';
+
 const MAX_BIGRAM_CONSONANT_COUNT = 5;
 
-function getConsonantClasses(phonemes) {
-    let classes = '';
-    for (let index = 0; index < phonemes.length; index++) classes += CLASS_BY_PHONEME[phonemes[index]] ?? '';
-    return classes;
+/** Returns a function that replaces each phoneme with the name of its class, and drops those without a class. */
+function createClassifier(phonemesByClass) {
+    const classByPhoneme = Object.fromEntries(
+        Object.entries(phonemesByClass).flatMap(([name, phonemes]) => [...phonemes].map((phoneme) => [phoneme, name]))
+    );
+    return (phonemes) => {
+        let classes = '';
+        for (let index = 0; index < phonemes.length; index++) classes += classByPhoneme[phonemes[index]] ?? '';
+        return classes;
+    };
 }
+
+// Recognizers confuse the sounds within each class: by voicing in the first set, and by articulation in the second.
+const getConsonantClasses = createClassifier({
+    P: 'pb',
+    D: 'td',
+    K: 'kg',
+    F: 'fvT',
+    Z: 'sz',
+    J: 'SCj',
+    M: 'm',
+    N: 'nN',
+    L: 'l',
+    R: 'r'
+});
+const getMannerClasses = createClassifier({
+    p: 'ptk',
+    b: 'bdg',
+    f: 'fvT',
+    s: 'szSCj',
+    n: 'mnN',
+    l: 'l',
+    r: 'r',
+    a: VOWELS
+});
 
 function addNgrams(ngrams, text, length) {
     const paddedText = `^${text}$`;
@@ -30,14 +57,22 @@ export function getNgrams({ key, phonemes }) {
     return ngrams;
 }
 
+/** Returns a Set of n-grams that survive more errors than those of getNgrams, and that more phrases share. */
+export function getCoarseNgrams({ phonemes }) {
+    const ngrams = new Set();
+    addNgrams(ngrams, getConsonantClasses(phonemes), 2);
+    addNgrams(ngrams, getMannerClasses(phonemes), 3);
+    return ngrams;
+}
+
 /**
  * Merges the n-grams of `phrases` into an NgramPool, so that a search reads each posting list once for all hypotheses.
  * The weight of an n-gram is the number of phrases that hold it.
  */
-export function poolNgrams(phrases) {
+export function poolNgrams(phrases, getPhraseNgrams = getNgrams) {
     const weightByNgram = new Map();
     let totalWeight = 0;
-    for (const ngrams of phrases.map(getNgrams)) {
+    for (const ngrams of phrases.map(getPhraseNgrams)) {
         ngrams.forEach((ngram) => weightByNgram.set(ngram, (weightByNgram.get(ngram) ?? 0) + 1));
         totalWeight += ngrams.size;
     }

@@ -4,6 +4,8 @@ import { applyRules } from '../Grammar/spokenText';
 // Long vowels: A (day), E (see), I (eye), O (go), U (too), W (now), Y (boy).
 // Consonants: C (chin), N (sing), S (ship), T (thin).
 
+export const VOWELS = 'aeiouAEIOUWY';
+
 const IRREGULAR_WORDS = new Map(
     Object.entries({
         a: 'u',

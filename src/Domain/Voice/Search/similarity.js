@@ -1,6 +1,7 @@
 import { distance as getEditDistance } from 'fastest-levenshtein';
 
-const VOWELS = 'aeiouAEIOUWY';
+import { VOWELS } from './phonemes';
+
 const ASCII_SIZE = 128;
 const FULL_COST = 10;
 const SOUND_WEIGHT = 0.88;
@@ -48,24 +49,22 @@ const SUBSTITUTION_COSTS = createSubstitutionCosts();
 const GAP_COSTS = createGapCosts();
 
 /** An edit distance between phoneme strings that charges less for sounds that recognizers confuse or drop. */
-function getSoundDistance(firstPhonemes, secondPhonemes) {
-    const firstCodes = getCodes(firstPhonemes);
-    const secondCodes = getCodes(secondPhonemes);
-    const columnCount = secondCodes.length;
-    const insertionCosts = secondCodes.map((code) => GAP_COSTS[code]);
-    const row = [0];
-    for (let column = 0; column < columnCount; column++) row.push(row[column] + insertionCosts[column]);
+function getSoundDistance({ codes, gapCosts, row }, phonemes) {
+    const columnCount = codes.length;
+    row[0] = 0;
+    for (let column = 0; column < columnCount; column++) row[column + 1] = row[column] + gapCosts[column];
 
-    for (let index = 0; index < firstCodes.length; index++) {
-        const substitutionCosts = SUBSTITUTION_COSTS[firstCodes[index]];
-        const deletionCost = GAP_COSTS[firstCodes[index]];
+    for (let index = 0; index < phonemes.length; index++) {
+        const code = phonemes.charCodeAt(index) % ASCII_SIZE;
+        const substitutionCosts = SUBSTITUTION_COSTS[code];
+        const deletionCost = GAP_COSTS[code];
         let diagonal = row[0];
         let cost = diagonal + deletionCost;
         row[0] = cost;
         for (let column = 0; column < columnCount; column++) {
-            const substitution = diagonal + substitutionCosts[secondCodes[column]];
+            const substitution = diagonal + substitutionCosts[codes[column]];
             diagonal = row[column + 1];
-            cost += insertionCosts[column];
+            cost += gapCosts[column];
             if (substitution < cost) cost = substitution;
             if (diagonal + deletionCost < cost) cost = diagonal + deletionCost;
             row[column + 1] = cost;
@@ -74,19 +73,23 @@ function getSoundDistance(firstPhonemes, secondPhonemes) {
     return row[columnCount] / FULL_COST;
 }
 
-function toSimilarity(getDistance, first, second) {
-    return 1 - (2 * getDistance(first, second)) / Math.max(1, first.length + second.length);
+function toSimilarity(distance, first, second) {
+    return 1 - (2 * distance) / Math.max(1, first.length + second.length);
 }
 
-/** A fast approximation of getSimilarity, for choosing the Phrases that are worth comparing in full. */
-export function estimateSimilarity(first, second) {
-    return toSimilarity(getEditDistance, first.phonemes, second.phonemes);
-}
+/** Prepares `phrase` for comparison with many Phrases. A similarity is 1 for an equal one, and about 0.4 by chance. */
+export function createComparer({ key, phonemes }) {
+    const codes = getCodes(phonemes);
+    const columns = { codes, gapCosts: codes.map((code) => GAP_COSTS[code]), row: [] };
 
-/** Compares two Phrases by sound and spelling. Returns 1 for equal phrases and about 0.3 for unrelated ones. */
-export function getSimilarity(first, second) {
-    return (
-        SOUND_WEIGHT * toSimilarity(getSoundDistance, first.phonemes, second.phonemes) +
-        (1 - SOUND_WEIGHT) * toSimilarity(getEditDistance, first.key, second.key)
-    );
+    function compareSound(other) {
+        return toSimilarity(getSoundDistance(columns, other.phonemes), phonemes, other.phonemes);
+    }
+
+    function compareSoundAndSpelling(other) {
+        const spellingSimilarity = toSimilarity(getEditDistance(key, other.key), key, other.key);
+        return SOUND_WEIGHT * compareSound(other) + (1 - SOUND_WEIGHT) * spellingSimilarity;
+    }
+
+    return { compareSound, compareSoundAndSpelling };
 }

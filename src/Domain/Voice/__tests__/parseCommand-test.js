@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 
-import { MAX_QUANTITY, MAX_UTTERANCE_LENGTH } from 'Domain/Voice/parseCommand';
+import { MAX_QUANTITY } from 'Constants/cards';
+import { MAX_UTTERANCE_LENGTH } from 'Domain/Voice/parseCommand';
 import { parseUtterance } from 'test/voiceFixtures';
 
 describe('commands', () => {
