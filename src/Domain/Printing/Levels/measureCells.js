@@ -16,49 +16,62 @@ export const MIN_STROKE_CONTRAST = 48;
  *     range, along the axis where that is rarer. A letter has several crossings, and a straight line has none.
  */
 
-function countCrossings(samples, middle) {
-    let horizontalCount = 0;
-    let verticalCount = 0;
-    for (let index = 1; index < SAMPLE_COUNT; index++) {
-        const isDark = samples[index] < middle;
-        if (index % SAMPLES_PER_SIDE > 0 && isDark !== samples[index - 1] < middle) horizontalCount++;
-        if (index >= SAMPLES_PER_SIDE && isDark !== samples[index - SAMPLES_PER_SIDE] < middle) verticalCount++;
-    }
+/** In a mask of one bit per sample, the bits that have a neighbor in the same row, and in the same column. */
+const HORIZONTAL_PAIR_BITS = 0x7777;
+const VERTICAL_PAIR_BITS = 0x0fff;
+
+function countBits(bits) {
+    let count = 0;
+    for (let remainingBits = bits; remainingBits !== 0; remainingBits &= remainingBits - 1) count++;
+    return count;
+}
+
+function countCrossings(darkBits) {
+    const horizontalCount = countBits((darkBits ^ (darkBits >> 1)) & HORIZONTAL_PAIR_BITS);
+    const verticalCount = countBits((darkBits ^ (darkBits >> SAMPLES_PER_SIDE)) & VERTICAL_PAIR_BITS);
     return Math.min(horizontalCount, verticalCount);
 }
 
-function addCell(grid, samples) {
+function measureCell(grid, cellIndex, pixels, cellOffset, sampleOffsets) {
     let min = 255;
     let max = 0;
+    let sum = 0;
     for (let index = 0; index < SAMPLE_COUNT; index++) {
-        const sample = samples[index];
+        const sample = pixels[cellOffset + sampleOffsets[index]];
         if (sample < min) min = sample;
         if (sample > max) max = sample;
+        sum += sample;
     }
 
-    const lowLimit = min + (max - min) / 4;
-    const highLimit = max - (max - min) / 4;
-    let sum = 0;
+    const quarter = (max - min) / 4;
+    grid.means[cellIndex] = sum / SAMPLE_COUNT;
+    if (max - min < MIN_STROKE_CONTRAST) {
+        // Most cells are this even, and the middle of each quarter is close enough to save their second pass.
+        grid.lows[cellIndex] = min + quarter / 2;
+        grid.highs[cellIndex] = max - quarter / 2;
+        return;
+    }
+
+    const middle = (min + max) / 2;
+    let darkBits = 0;
     let lowSum = 0;
     let lowCount = 0;
     let highSum = 0;
     let highCount = 0;
     for (let index = 0; index < SAMPLE_COUNT; index++) {
-        const sample = samples[index];
-        sum += sample;
-        if (sample <= lowLimit) {
+        const sample = pixels[cellOffset + sampleOffsets[index]];
+        darkBits = darkBits * 2 + (sample < middle ? 1 : 0);
+        if (sample <= min + quarter) {
             lowSum += sample;
             lowCount++;
-        }
-        if (sample >= highLimit) {
+        } else if (sample >= max - quarter) {
             highSum += sample;
             highCount++;
         }
     }
-    grid.means.push(sum / SAMPLE_COUNT);
-    grid.lows.push(lowSum / lowCount);
-    grid.highs.push(highSum / highCount);
-    grid.crossingCounts.push(max - min < MIN_STROKE_CONTRAST ? 0 : countCrossings(samples, (min + max) / 2));
+    grid.lows[cellIndex] = lowSum / lowCount;
+    grid.highs[cellIndex] = highSum / highCount;
+    grid.crossingCounts[cellIndex] = countCrossings(darkBits);
 }
 
 /**
@@ -78,14 +91,18 @@ export function measureCells({ pixels, width, height }) {
         )
     );
 
-    const grid = { columnCount, rowCount, means: [], highs: [], lows: [], crossingCounts: [] };
-    const samples = new Array(SAMPLE_COUNT).fill(0);
+    const createValues = () => new Array(columnCount * rowCount).fill(0);
+    const grid = {
+        columnCount,
+        rowCount,
+        means: createValues(),
+        highs: createValues(),
+        lows: createValues(),
+        crossingCounts: createValues()
+    };
     for (let row = 0; row < rowCount; row++) {
         for (let column = 0; column < columnCount; column++) {
-            const cellOffset = getOffset(column, row);
-            for (let index = 0; index < SAMPLE_COUNT; index++)
-                samples[index] = pixels[cellOffset + sampleOffsets[index]];
-            addCell(grid, samples);
+            measureCell(grid, row * columnCount + column, pixels, getOffset(column, row), sampleOffsets);
         }
     }
     return grid;
