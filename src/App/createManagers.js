@@ -3,11 +3,13 @@ import { createArtworkManager } from 'Managers/ArtworkManager';
 import { createBoardManager } from 'Managers/BoardManager';
 import { createCardManager } from 'Managers/CardManager';
 import { createCatalogManager } from 'Managers/CatalogManager';
+import { createChaosDraftManager } from 'Managers/ChaosDraftManager';
 import { createCustomTokenManager } from 'Managers/CustomTokenManager';
 import { createDiceManager } from 'Managers/DiceManager';
 import { createFavoriteManager } from 'Managers/FavoriteManager';
 import { createGameManager } from 'Managers/GameManager';
 import { createImageManager } from 'Managers/ImageManager';
+import { createModeManager } from 'Managers/ModeManager';
 import { createMomirManager } from 'Managers/MomirManager';
 import { createNavigationManager } from 'Managers/NavigationManager';
 import { createNoticeManager } from 'Managers/NoticeManager';
@@ -53,6 +55,8 @@ export function createManagers(adapters) {
     const tokenEditor = createTokenEditorManager({ adapters, customTokens, artworks, printQueue });
     const favorites = createFavoriteManager({ adapters, notices, cards, artworks, images, printQueue });
     const momir = createMomirManager({ adapters, catalog, printQueue });
+    const modes = createModeManager({ adapters, game, notices, catalog, images, printQueue });
+    const chaosDraft = createChaosDraftManager({ adapters, userStorage, notices, catalog, printQueue });
     const voice = createVoiceManager({
         adapters,
         userStorage,
@@ -65,7 +69,8 @@ export function createManagers(adapters) {
         artworks,
         printer,
         printQueue,
-        momir
+        momir,
+        modes
     });
     const board = createBoardManager({ adapters, game, navigation, voice });
 
@@ -88,6 +93,8 @@ export function createManagers(adapters) {
         tokenEditor,
         favorites,
         momir,
+        modes,
+        chaosDraft,
         voice,
         board
     };
