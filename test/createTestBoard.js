@@ -17,7 +17,7 @@ export async function createTestBoard() {
 
     function sendTouch(type, id, point = pointsById.get(id)) {
         pointsById.set(id, point);
-        board.handleTouches(type, [{ id, x: point.x, y: point.y }]);
+        board.handleTouches(type, [{ id, x: point.x, y: point.y }], Date.now());
     }
 
     const touch = {

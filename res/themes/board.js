@@ -4,6 +4,7 @@ export const boardColors = {
     seatBorder: '#FFFFFF24',
     chip: '#06071FB8',
     pressedHalf: '#FFFFFF1F',
+    dimmedSeat: '#06071F73',
     sign: '#FFFFFFA6',
     idleLane: '#FFFFFF14',
     panelShadow: '#000000A6',

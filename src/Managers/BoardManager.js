@@ -66,8 +66,7 @@ export function createBoardManager({ adapters, game, navigation, voice }) {
     function processEvent(event) {
         const { glyphHelpSeatIndex } = store.getState();
         const context = { layout, game: game.store.getState().game, glyphHelpSeatIndex };
-        const timedEvent = { ...event, time: clock.getTime() };
-        const { gestures, ...pointerState } = reducePointerEvent(store.getState(), timedEvent, context);
+        const { gestures, ...pointerState } = reducePointerEvent(store.getState(), event, context);
         store.setState(pointerState);
         scheduleTick(getNextDeadline(pointerState));
         gestures.forEach(performGesture);
@@ -76,7 +75,7 @@ export function createBoardManager({ adapters, game, navigation, voice }) {
     function scheduleTick(deadline) {
         clock.clearTimeout(tickTimerId);
         if (deadline === null) return;
-        const sendTick = () => processEvent({ type: 'tick' });
+        const sendTick = () => processEvent({ type: 'tick', time: clock.getTime() });
 
         // A late timer means that the JavaScript thread was blocked. A release may be queued behind the timer,
         // and must be processed first, or a tap would count as a hold.
@@ -91,15 +90,17 @@ export function createBoardManager({ adapters, game, navigation, voice }) {
     /**
      * @param {'down' | 'move' | 'up' | 'cancel'} type
      * @param {{ id: number, x: number, y: number }[]} touches The changed touches, in board coordinates.
+     * @param {number} time When the UI thread received them, which a busy JavaScript thread does not delay.
      */
-    function handleTouches(type, touches) {
-        touches.forEach(({ id, x, y }) => processEvent({ type, pointerId: id, point: { x, y } }));
+    function handleTouches(type, touches, time) {
+        touches.forEach(({ id, x, y }) => processEvent({ type, pointerId: id, point: { x, y }, time }));
         if (type === 'down') hideGlyphHelp();
     }
 
     /** Ends every touch without committing it, and closes the strips and the glyph help. */
     function cancelInput() {
-        store.getState().pointers.forEach(({ id }) => processEvent({ type: 'cancel', pointerId: id }));
+        const time = clock.getTime();
+        store.getState().pointers.forEach(({ id }) => processEvent({ type: 'cancel', pointerId: id, time }));
         store.setState(INITIAL_POINTER_STATE);
         hideGlyphHelp();
     }

@@ -43,11 +43,7 @@ export function createGameManager({ adapters, userStorage, settings, notices, na
 
         gameLog.appendAction(action);
         setHistory(history);
-        const { seatIndex } = event.payload;
-        if (seatIndex !== undefined) {
-            const lifeChange = history.game.seats[seatIndex].life - previousHistory.game.seats[seatIndex].life;
-            seatFeedback.showEvent(event, action.type, lifeChange);
-        }
+        seatFeedback.showAction(action.type, event, previousHistory.game);
         return true;
     }
 
@@ -107,7 +103,7 @@ export function createGameManager({ adapters, userStorage, settings, notices, na
         const seatIndex = options.firstPlayerIndex ?? pickIndex(options.playerCount, random);
         resetGame({ ...options, firstPlayerIndex: seatIndex });
         gameLog.flushData();
-        seatFeedback.showEvent({ kind: 'setFirstPlayer', payload: { seatIndex } }, 'apply', 0);
+        seatFeedback.showCaption(seatIndex, 'apply', { kind: 'setFirstPlayer', payload: { seatIndex } });
         speakFirstPlayer(seatIndex);
         return true;
     }

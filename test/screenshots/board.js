@@ -20,11 +20,13 @@ const MID_GAME_EVENTS = [
 ];
 const CROWDED_LIFE_TOTALS = [1000, 27, -12, 9, 108, 33, 66, 18];
 
-/** Applies `events` and restarts the app, which clears the running deltas and captions. */
-async function restoreGame(app, events) {
+/** Applies `events` and waits until their running deltas and captions have expired. */
+async function prepareGame(app, events) {
     await board.dispatchGameEvents(app, events);
-    await app.page.evaluate(() => window.preview.managers.userStorage.flushDocuments());
-    await app.restartApp();
+    await app.page
+        .getByTestId(/-(caption|delta)$/)
+        .first()
+        .waitFor({ state: 'detached' });
 }
 
 function listPlayerCounts({ device }) {
@@ -54,14 +56,14 @@ export default {
             const seatEvents = Array.from({ length: playerCount }, (_, index) =>
                 listCrowdedSeatEvents(index, playerCount)
             );
-            await restoreGame(app, seatEvents.flat());
+            await prepareGame(app, seatEvents.flat());
             await board.dispatchGameEvents(app, [createLifeEvent(1, -10)]);
             await captureScreenshot(`${playerCount}-seats`);
         }
     },
 
     async play(app, captureScreenshot) {
-        await restoreGame(app, MID_GAME_EVENTS);
+        await prepareGame(app, MID_GAME_EVENTS);
         await board.dispatchGameEvents(app, [createLifeEvent(1, -3)]);
         await captureScreenshot('chips');
 
@@ -77,6 +79,7 @@ export default {
         await captureScreenshot('undo');
         await app.touch.releasePoints();
 
+        await app.page.evaluate(() => window.preview.adapters.permissions.setPermission('microphone', 'granted'));
         await app.touch.pressPoints([await getCenterPoint(app.page.getByTestId('microphone'))]);
         await captureScreenshot('listening');
     },

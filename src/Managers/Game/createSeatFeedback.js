@@ -29,23 +29,37 @@ export function createSeatFeedback(store, clock) {
         showEntry('lifeDeltas', seatIndex, lifeDelta, LIFE_DELTA_DURATION_MS);
     }
 
-    function showCaption(event, actionType) {
+    function showCaption(seatIndex, actionType, event) {
         const isFirstPlayerPick = event.kind === 'setFirstPlayer';
         // Only one seat may be highlighted as the first player.
         if (isFirstPlayerPick) store.setState({ captions: {} });
         const durationMs = isFirstPlayerPick ? FIRST_PLAYER_DURATION_MS : CAPTION_DURATION_MS;
-        showEntry('captions', event.payload.seatIndex, { event, actionType }, durationMs);
+        showEntry('captions', seatIndex, { event, actionType }, durationMs);
     }
 
-    /** Shows on its seat that `event` was applied, undone or redone, which changed life by `lifeChange`. */
-    function showEvent(event, actionType, lifeChange) {
+    function showAppliedEvent(event, previousGame) {
         const { seatIndex } = event.payload;
-        if (actionType !== 'apply') setEntry('lifeDeltas', seatIndex, undefined);
-        else if (lifeChange !== 0) addLifeDelta(seatIndex, lifeChange);
-
-        if (actionType === 'apply' && event.kind === 'changeLife') setEntry('captions', seatIndex, undefined);
-        else showCaption(event, actionType);
+        const lifeChange = store.getState().game.seats[seatIndex].life - previousGame.seats[seatIndex].life;
+        if (lifeChange !== 0) addLifeDelta(seatIndex, lifeChange);
+        if (event.kind === 'changeLife') setEntry('captions', seatIndex, undefined);
+        else showCaption(seatIndex, 'apply', event);
     }
 
-    return { showEvent };
+    /** An undone or redone event is named on its seat, or on every seat when it has none. */
+    function showDialStep(actionType, event) {
+        const { seatIndex } = event.payload;
+        const seatIndexes = seatIndex === undefined ? store.getState().game.seats.keys() : [seatIndex];
+        for (const index of seatIndexes) {
+            setEntry('lifeDeltas', index, undefined);
+            showCaption(index, actionType, event);
+        }
+    }
+
+    /** `previousGame` is the state before the action, which the store already holds the result of. */
+    function showAction(actionType, event, previousGame) {
+        if (actionType !== 'apply') showDialStep(actionType, event);
+        else if (event.payload.seatIndex !== undefined) showAppliedEvent(event, previousGame);
+    }
+
+    return { showAction, showCaption };
 }

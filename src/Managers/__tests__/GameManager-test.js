@@ -140,6 +140,14 @@ describe('seat feedback', () => {
         expect(getState().lifeDeltas[0]).toBeUndefined();
     });
 
+    it('names an undone player count on every seat', () => {
+        game.setPlayerCount(2);
+
+        game.undoEvent();
+
+        expect(Object.keys(getState().captions)).toEqual(['0', '1', '2', '3']);
+    });
+
     it('names an undone event on its seat', () => {
         game.dispatchEvent(createCounterEvent(2, 'poison'));
 

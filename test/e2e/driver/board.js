@@ -113,3 +113,7 @@ export async function swipeBoard(app, fingerCount) {
 export function dispatchGameEvents(app, events) {
     return app.page.evaluate((values) => values.forEach(window.preview.managers.game.dispatchEvent), events);
 }
+
+export function waitForSavedGame(app) {
+    return app.page.evaluate(() => window.preview.managers.userStorage.flushDocuments());
+}

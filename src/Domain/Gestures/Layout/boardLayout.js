@@ -15,6 +15,7 @@ export const SEAT_GAP_DP = 6;
 export const TOUCH_TARGET_DP = 44;
 
 const UNSCALED_BOARD_SIDE_DP = 560;
+const UNSCALED_SEAT_SIDE_DP = 300;
 const MAX_SCALE = 1.35;
 const MIN_DIAL_RADIUS_DP = 50;
 const MAX_DIAL_RADIUS_DP = 84;
@@ -87,6 +88,12 @@ function computeDialLayout({ width, height }, barY) {
     return { x: width / 2, y: barY, radius, microphoneRadius, touchRadius: microphoneRadius + TOUCH_TARGET_DP };
 }
 
+/** Chips and labels grow on a tablet, as far as its smallest seat allows. */
+function computeScale({ width, height }, frames) {
+    const seatScales = frames.map((frame) => Math.sqrt(frame.width * frame.height) / UNSCALED_SEAT_SIDE_DP);
+    return clamp(Math.min(Math.min(width, height) / UNSCALED_BOARD_SIDE_DP, ...seatScales), 1, MAX_SCALE);
+}
+
 /**
  * Drawing and hit testing both read this layout.
  *
@@ -94,9 +101,9 @@ function computeDialLayout({ width, height }, barY) {
  */
 export function computeBoardLayout({ width, height }, playerCount) {
     const boardSize = { width, height };
-    const scale = clamp(Math.min(width, height) / UNSCALED_BOARD_SIDE_DP, 1, MAX_SCALE);
     const { frames, barY } = computeSeatFrames(boardSize, playerCount);
     const dial = computeDialLayout(boardSize, barY);
+    const scale = computeScale(boardSize, frames);
 
     const seats = frames.map((frame, seatIndex) => {
         const localDial = { ...toLocalPoint(frame, dial), radius: dial.radius + SEAT_GAP_DP };

@@ -1,5 +1,5 @@
 import { intersectsCircle } from '../geometry';
-import { getLethalFraction } from 'Domain/Game/stats';
+import { getLethalFraction, isDesignation } from 'Domain/Game/stats';
 
 export const SEAT_PADDING_DP = 10;
 export const CAPTION_HEIGHT_DP = 22;
@@ -60,6 +60,12 @@ function selectUrgentStats(statValues, count) {
     return statValues.filter((statValue) => urgentStatValues.includes(statValue));
 }
 
+/** A designation shows no number, so its chip is a circle at the left of the `cell`. */
+function createChip(statValue, cell) {
+    const width = isDesignation(statValue.stat) ? cell.height : cell.width;
+    return { ...statValue, ...cell, x: cell.x - (cell.width - width) / 2, width };
+}
+
 /** Chips wrap into columns, then become compact. Stats that still do not fit are counted by an `overflow` chip. */
 export function computeChipLayout(seatLayout, statValues) {
     const { capacity, seatNumber, getChipBox } = selectGrid(seatLayout, statValues.length);
@@ -67,7 +73,7 @@ export function computeChipLayout(seatLayout, statValues) {
     const hiddenCount = statValues.length - visibleCount;
     return {
         seatNumber,
-        chips: selectUrgentStats(statValues, visibleCount).map((entry, index) => ({ ...entry, ...getChipBox(index) })),
+        chips: selectUrgentStats(statValues, visibleCount).map((entry, index) => createChip(entry, getChipBox(index))),
         overflow: hiddenCount > 0 ? { hiddenCount, ...getChipBox(visibleCount) } : null
     };
 }

@@ -19,6 +19,15 @@ function createTextBox(center, fontSize, characterCount) {
     return { x: center.x, y: center.y, width, height: fontSize * DIGIT_HEIGHT_EM, fontSize, characterCount };
 }
 
+/** Returns the circles that the total must clear. A dial above the total also needs room for the plus sign. */
+function listObstacles({ width, scale }, dial, seatNumber) {
+    const dialMargin = dial.x < width ? 2 * SIGN_SIZE_DP * scale : 0;
+    return [
+        { ...dial, y: dial.y + dialMargin },
+        { ...seatNumber, radius: seatNumber.width / 2 }
+    ];
+}
+
 /** The total is centered unless the chips, which end at `left`, displace it. It shrinks to clear `obstacles`. */
 function computeLifeBox({ width, height, scale }, life, left, obstacles) {
     const characterCount = Math.max(2, String(life).length);
@@ -47,8 +56,9 @@ function computeDeltaBox({ width, scale }, lifeBox, dial) {
     const fittedFontSize = (width - left - 6) / (DELTA_CHARACTER_COUNT * DIGIT_WIDTH_EM);
     const minFontSize = MIN_DELTA_FONT_SIZE * scale;
     if (fittedFontSize < minFontSize) {
-        const y = lifeBox.y - lifeBox.height / 2 - minFontSize * 0.65;
-        const box = { ...createTextBox({ x: lifeBox.x, y }, minFontSize, DELTA_CHARACTER_COUNT), isAboveLife: true };
+        const fontSize = Math.max(minFontSize, lifeBox.fontSize * 0.17);
+        const y = lifeBox.y - lifeBox.height / 2 - fontSize * 0.65;
+        const box = { ...createTextBox({ x: lifeBox.x, y }, fontSize, DELTA_CHARACTER_COUNT), isAboveLife: true };
         if (!intersectsCircle(box, dial)) return box;
         const side = dial.x > width ? -1 : 1;
         return { ...box, x: dial.x + side * (dial.radius + box.width / 2) };
@@ -84,11 +94,9 @@ export function computeSeatContentLayout(seatLayout, seat) {
     const dial = mirrorBox(seatLayout.dial);
 
     const { seatNumber, chips, overflow } = computeChipLayout({ ...seatLayout, dial }, listActiveStats(seat));
-    const lastChip = overflow ?? chips[chips.length - 1];
-    const chipsRight = lastChip ? lastChip.x + lastChip.width / 2 : 0;
+    const chipsRight = Math.max(0, ...[...chips, overflow].filter(Boolean).map((box) => box.x + box.width / 2));
     const lifeLeft = chipsRight + (SEAT_PADDING_DP * seatLayout.scale) / 2;
-    const obstacles = [dial, { ...seatNumber, radius: seatNumber.width / 2 }];
-    const life = computeLifeBox(seatLayout, seat.life, lifeLeft, obstacles);
+    const life = computeLifeBox(seatLayout, seat.life, lifeLeft, listObstacles(seatLayout, dial, seatNumber));
     const { plusSign, minusSign } = computeSignBoxes(seatLayout, life, dial);
 
     return {

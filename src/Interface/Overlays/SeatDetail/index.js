@@ -1,4 +1,3 @@
-import Heart from 'lucide-react-native/icons/heart';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -15,7 +14,7 @@ import {
     listDamageSources,
     listDamageStats
 } from 'Domain/Game/stats';
-import { Button, Dialog, Icon, Section, Stepper, SwitchRow, Text } from 'Interface/Components';
+import { Button, Dialog, Section, Stepper, SwitchRow, Text } from 'Interface/Components';
 import { describeStat, formatInteger } from 'Interface/format/describeGame';
 import { SeatBadge, StatIcon } from 'Interface/Widgets';
 
@@ -71,15 +70,29 @@ function DamageSection({ seatIndex, seat }) {
 
 function CounterSection({ seatIndex, seat }) {
     const { t } = useTranslation();
-    const { game } = useManagers();
     return (
         <Section title={t('game.seatDetail.counters')}>
-            {COUNTER_STATS.map((stat) => (
-                <DetailRow key={stat.name} leading={<StatIcon stat={stat} />}>
-                    <Text>{describeStat(stat)}</Text>
-                    <StatStepper seatIndex={seatIndex} seat={seat} stat={stat} />
-                </DetailRow>
-            ))}
+            <View style={styles.counterGrid}>
+                {COUNTER_STATS.map((stat) => (
+                    <View key={stat.name} style={styles.counter}>
+                        <View style={styles.counterLabel}>
+                            <StatIcon stat={stat} size={22} />
+                            <Text variant='caption' style={styles.column}>
+                                {describeStat(stat)}
+                            </Text>
+                        </View>
+                        <StatStepper seatIndex={seatIndex} seat={seat} stat={stat} />
+                    </View>
+                ))}
+            </View>
+        </Section>
+    );
+}
+
+function DesignationSwitches({ seatIndex, seat }) {
+    const { game } = useManagers();
+    return (
+        <View>
             {DESIGNATION_STATS.map((stat) => (
                 <View key={stat.name} style={styles.row}>
                     <View style={styles.leading}>
@@ -96,7 +109,7 @@ function CounterSection({ seatIndex, seat }) {
                     </View>
                 </View>
             ))}
-        </Section>
+        </View>
     );
 }
 
@@ -120,7 +133,7 @@ export function SeatDetail({ seatIndex, onClose }) {
             footer={<Button label={t('game.seatDetail.done')} onPress={onClose} />}
             onClose={onClose}
         >
-            <DetailRow leading={<Icon icon={Heart} color='favorite' isFilled />}>
+            <DetailRow leading={<SeatBadge seatIndex={seatIndex} />}>
                 <Text variant='strong'>{t('game.life')}</Text>
                 <Stepper
                     label={t('game.life')}
@@ -132,6 +145,7 @@ export function SeatDetail({ seatIndex, onClose }) {
                 />
             </DetailRow>
             <CounterSection seatIndex={seatIndex} seat={seat} />
+            <DesignationSwitches seatIndex={seatIndex} seat={seat} />
             <DamageSection seatIndex={seatIndex} seat={seat} />
         </Dialog>
     );

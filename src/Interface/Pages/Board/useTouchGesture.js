@@ -18,7 +18,7 @@ export function useTouchGesture() {
             const tracks = { ...touchTracks.get() };
             for (const { id, x, y } of changedTouches) tracks[id] = { startX: x, startY: y, x, y, path: `M${x} ${y}` };
             touchTracks.set(tracks);
-            scheduleOnRN(handleTouches, 'down', changedTouches);
+            scheduleOnRN(handleTouches, 'down', changedTouches, Date.now());
         },
         onTouchesMove: ({ changedTouches }) => {
             'worklet';
@@ -27,17 +27,17 @@ export function useTouchGesture() {
                 if (tracks[id]) tracks[id] = { ...tracks[id], x, y, path: `${tracks[id].path}L${x} ${y}` };
             }
             touchTracks.set(tracks);
-            scheduleOnRN(handleTouches, 'move', changedTouches);
+            scheduleOnRN(handleTouches, 'move', changedTouches, Date.now());
         },
         onTouchesUp: ({ changedTouches, numberOfTouches, handlerTag }) => {
             'worklet';
-            scheduleOnRN(handleTouches, 'up', changedTouches);
+            scheduleOnRN(handleTouches, 'up', changedTouches, Date.now());
             // A manual gesture never finishes by itself.
             if (numberOfTouches === 0) GestureStateManager.fail(handlerTag);
         },
         onTouchesCancel: ({ changedTouches }) => {
             'worklet';
-            scheduleOnRN(handleTouches, 'cancel', changedTouches);
+            scheduleOnRN(handleTouches, 'cancel', changedTouches, Date.now());
         }
     });
 

@@ -48,13 +48,16 @@ function listSeatStates(playerCount) {
 }
 
 function listCollisions(seatLayout, seat) {
-    const { seatNumber, life, delta, caption, overflow, chips } = computeSeatContentLayout(seatLayout, seat);
-    const namedBoxes = Object.entries({ seatNumber, life, delta, caption, overflow, ...chips }).filter(
+    const { seatNumber, life, delta, plusSign, caption, overflow, chips } = computeSeatContentLayout(seatLayout, seat);
+    const namedBoxes = Object.entries({ seatNumber, life, delta, plusSign, caption, overflow, ...chips }).filter(
         ([, box]) => box
     );
+    const isReplaced = (name, otherName) => name === 'delta' && otherName === 'plusSign' && delta.isAboveLife;
     return namedBoxes.flatMap(([name, box], index) =>
         [
-            ...namedBoxes.slice(index + 1).map(([otherName, otherBox]) => hasOverlap(box, otherBox) && otherName),
+            ...namedBoxes
+                .slice(index + 1)
+                .map(([otherName, otherBox]) => hasOverlap(box, otherBox) && !isReplaced(name, otherName) && otherName),
             intersectsCircle(box, seatLayout.dial) && 'dial',
             isClipped(box, seatLayout) && 'edge'
         ]

@@ -11,7 +11,7 @@ import { Numeral } from '../Numeral';
 import boardStyles, { getBoxStyle } from '../style';
 import { useManagers, useManagerState } from 'App/AppContext';
 import { formatInteger, formatSignedInteger, isAmbiguousUpsideDown } from 'Interface/format/describeGame';
-import { colors, durations, seatColors } from 'res/themes';
+import { colors, durations } from 'res/themes';
 import { boardColors } from 'res/themes/board';
 
 const PULSE_AMPLITUDE = 0.06;
@@ -49,6 +49,8 @@ export function LifeTotal({ seatIndex, life, box, isDefeated }) {
     const pulseStyle = usePulseStyle(life);
     const seatNumber = seatIndex + 1;
     const color = isDefeated ? boardColors.defeatedLife : colors.white;
+    const underlineWidth = (box.width / box.characterCount) * (String(life).length - 0.15);
+    const underlineStyle = { width: underlineWidth, left: (box.width - underlineWidth) / 2, backgroundColor: color };
 
     function changeLife(amount) {
         board.performGesture({ type: 'lifeTap', event: { kind: 'changeLife', payload: { seatIndex, amount } } });
@@ -62,7 +64,7 @@ export function LifeTotal({ seatIndex, life, box, isDefeated }) {
             <BoxedNumeral testID={`seat-${seatNumber}-life`} box={box} color={color}>
                 {formatInteger(life)}
             </BoxedNumeral>
-            {isAmbiguousUpsideDown(life) && <View style={[styles.underline, { backgroundColor: color }]} />}
+            {isAmbiguousUpsideDown(life) && <View style={[styles.underline, underlineStyle]} />}
         </Animated.View>
     );
 }
@@ -81,9 +83,7 @@ export function LifeDelta({ seatIndex, contentLayout: { delta: box, plusSign } }
             )}
             {lifeDelta !== 0 && (
                 <View aria-hidden testID={`${testIdPrefix}-delta`} style={getBoxStyle(box)}>
-                    <BoxedNumeral box={{ ...box, fontSize }} color={seatColors[seatIndex].light}>
-                        {text}
-                    </BoxedNumeral>
+                    <BoxedNumeral box={{ ...box, fontSize }}>{text}</BoxedNumeral>
                 </View>
             )}
         </>

@@ -7,7 +7,7 @@ import { Numeral } from '../Numeral';
 import { getBoxStyle } from '../style';
 import { useManagers } from 'App/AppContext';
 import { createStatEvent, getStatKey, getStatRange, getStatValue, isDesignation, isLethal } from 'Domain/Game/stats';
-import { describeStat, formatSignedInteger } from 'Interface/format/describeGame';
+import { describeStat } from 'Interface/format/describeGame';
 import { SeatBadge, StatIcon } from 'Interface/Widgets';
 import { colors } from 'res/themes';
 
@@ -79,8 +79,8 @@ export function SeatChips({ seatIndex, seat, contentLayout }) {
                     )}
                     style={[styles.chip, styles.overflowChip, getBoxStyle(overflow)]}
                 >
-                    <Numeral fontSize={overflow.height * 0.62} color={colors.link}>
-                        {formatSignedInteger(overflow.hiddenCount)}
+                    <Numeral fontSize={overflow.height * 0.52} color={colors.link}>
+                        {t('board.overflow', { hiddenCount: overflow.hiddenCount })}
                     </Numeral>
                 </View>
             )}

@@ -18,11 +18,21 @@ function isDragEndpoint(pointers, seatIndex) {
     );
 }
 
-/** The pressed half, and the border that marks the monarch, the first player and both ends of a damage drag. */
+/** Returns whether a trail, a strip or the glyph help is drawn over the seat. */
+function isCovered({ pointers, strips, glyphHelpSeatIndex }, seatIndex) {
+    return (
+        glyphHelpSeatIndex === seatIndex ||
+        strips.some((strip) => strip.seatIndex === seatIndex) ||
+        pointers.some((pointer) => pointer.phase === 'stroke' && pointer.seatIndex === seatIndex)
+    );
+}
+
+/** Tints a pressed half or a covered seat. The border marks the monarch, the first player and both ends of a drag. */
 export function SeatHighlight({ seatIndex, isMonarch }) {
     const isTopPressed = useManagerState('board', ({ pointers }) => isHalfPressed(pointers, seatIndex, 1));
     const isBottomPressed = useManagerState('board', ({ pointers }) => isHalfPressed(pointers, seatIndex, -1));
     const isInDrag = useManagerState('board', ({ pointers }) => isDragEndpoint(pointers, seatIndex));
+    const isDimmed = useManagerState('board', (state) => isCovered(state, seatIndex));
     const isFirstPlayer = useManagerState(
         'game',
         ({ captions }) =>
@@ -30,7 +40,7 @@ export function SeatHighlight({ seatIndex, isMonarch }) {
     );
 
     return (
-        <>
+        <View style={[styles.highlightLayer, isDimmed && styles.dimmedLayer]}>
             {isTopPressed && <View style={[styles.pressedHalf, styles.topHalf]} />}
             {isBottomPressed && <View style={[styles.pressedHalf, styles.bottomHalf]} />}
             <View
@@ -41,6 +51,6 @@ export function SeatHighlight({ seatIndex, isMonarch }) {
                     isInDrag && styles.dragBorder
                 ]}
             />
-        </>
+        </View>
     );
 }

@@ -20,11 +20,11 @@ export function Seat({ seatLayout }) {
     return (
         <View testID={`seat-${seatIndex + 1}`} style={[styles.seat, getFrameStyle(seatLayout)]}>
             <SeatBackground seatLayout={seatLayout} isDefeated={defeat !== null} />
-            <SeatHighlight seatIndex={seatIndex} isMonarch={seat.isMonarch} />
             <LifeTotal seatIndex={seatIndex} life={seat.life} box={contentLayout.life} isDefeated={defeat !== null} />
             <LifeDelta seatIndex={seatIndex} contentLayout={contentLayout} />
             <SeatCaption seatIndex={seatIndex} defeat={defeat} contentLayout={contentLayout} />
             <SeatChips seatIndex={seatIndex} seat={seat} contentLayout={contentLayout} />
+            <SeatHighlight seatIndex={seatIndex} isMonarch={seat.isMonarch} />
         </View>
     );
 }

@@ -5,6 +5,8 @@ import { boardColors } from 'res/themes/board';
 
 export default StyleSheet.create({
     seat: { overflow: 'hidden', borderRadius: radii.seat },
+    highlightLayer: { position: 'absolute', inset: 0, pointerEvents: 'none' },
+    dimmedLayer: { backgroundColor: boardColors.dimmedSeat },
     border: {
         position: 'absolute',
         inset: 0,
@@ -22,7 +24,7 @@ export default StyleSheet.create({
     pressedHalf: { position: 'absolute', width: '100%', height: '50%', backgroundColor: boardColors.pressedHalf },
     topHalf: { top: 0 },
     bottomHalf: { bottom: 0 },
-    underline: { position: 'absolute', top: '105%', left: '10%', width: '80%', height: '5%', borderRadius: radii.pill },
+    underline: { position: 'absolute', top: '105%', height: '5%', borderRadius: radii.pill },
     caption: {
         maxWidth: '100%',
         height: '100%',
