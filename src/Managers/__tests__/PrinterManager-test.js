@@ -89,6 +89,16 @@ describe.each(Object.keys(PRINTER_PROFILES))('%s', (profileId) => {
     });
 });
 
+it.each(['epson-tm-m30', 'phomemo-203', 'phomemo-300'])(
+    'prints every piece of a job on %s, whose buffer stays full while it feeds or cuts',
+    async (profileId) => {
+        const { printCard, raster, countCleanPrints } = await createPrinterFixture({ profileId });
+
+        expect(await printCard([raster, raster, raster])).toBe('printed');
+        expect(countCleanPrints()).toBe(3);
+    }
+);
+
 describe('pairing', () => {
     it('fails with noPrinter after the printer is forgotten and the app restarts', async () => {
         const { manager, restartManager, printCard } = await createPrinterFixture();

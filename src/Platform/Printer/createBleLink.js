@@ -13,7 +13,7 @@ const ATT_HEADER_LENGTH = 3;
 const HIGH_CONNECTION_PRIORITY = 1;
 
 /**
- * A Bluetooth LE connection to the device with the identifier `printer.address`.
+ * A Bluetooth LE connection to `printer`, whose address is a device identifier.
  *
  * @param bleManager A BleManager of react-native-ble-plx.
  * @returns {import('./createLinkLifecycle').PrinterLink}
@@ -112,7 +112,8 @@ export function createBleLink(bleManager, printer, clock = systemClock) {
         try {
             let offset = 0;
             while (offset < bytes.length) {
-                const chunk = bytes.subarray(offset, offset + (await flowControl.reserveChunk()));
+                const chunkLength = await runOperation(flowControl.reserveChunk);
+                const chunk = bytes.subarray(offset, offset + chunkLength);
                 await runOperation(() => writeChunk(chunk));
                 offset += chunk.length;
             }

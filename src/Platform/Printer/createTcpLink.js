@@ -20,7 +20,7 @@ function getConnectErrorCode(error, elapsedMs) {
 }
 
 /**
- * A raw TCP connection to `printer.address`.
+ * A raw TCP connection to `printer`, whose address is 'host:port'.
  *
  * @param tcpSocket The react-native-tcp-socket module.
  * @returns {import('./createLinkLifecycle').PrinterLink}

@@ -28,31 +28,42 @@ function createTimedFlowControl({ chunkLength, intervalMs }, maxChunkLength, clo
     return { reserveChunk };
 }
 
-/** Spends one of the printer's credits per write, and uses timed pacing while the printer grants none. */
+/**
+ * Spends one of the printer's credits per write. A printer that has renewed its credit withholds it only while its
+ * buffer is full, so the write then waits. Any other printer gets timed pacing after CREDIT_TIMEOUT_MS.
+ */
 function createCreditFlowControl(maxChunkLength, clock) {
     const timedFlowControl = createTimedFlowControl(PHOMEMO_PACING, maxChunkLength, clock);
     let packetLength = PHOMEMO_PACING.chunkLength;
     let creditCount = 0;
-    let isCreditExpected = true;
+    let grantCount = 0;
+    let isTimed = false;
     let resolveCreditWait = null;
 
     function handleNotification(bytes) {
         for (const { kind, value } of parsePhomemoReplies(bytes)) {
             if (kind === 'packetLength' && value > 0) packetLength = value;
-            if (kind === 'credit') creditCount += value;
+            if (kind === 'credit') {
+                creditCount += value;
+                grantCount++;
+            }
         }
         if (creditCount > 0) resolveCreditWait?.();
     }
 
+    async function waitForCredit() {
+        const credit = new Promise((resolve) => {
+            resolveCreditWait = resolve;
+        });
+        const hasRenewedCredit = grantCount > 1;
+        if (hasRenewedCredit) await credit;
+        else if (!isTimed) await raceTimeout(clock, credit, CREDIT_TIMEOUT_MS, () => null);
+    }
+
     async function reserveChunk() {
-        if (creditCount === 0 && isCreditExpected) {
-            const credit = new Promise((resolve) => {
-                resolveCreditWait = resolve;
-            });
-            await raceTimeout(clock, credit, CREDIT_TIMEOUT_MS, () => null);
-        }
-        isCreditExpected = creditCount > 0;
-        if (!isCreditExpected) return timedFlowControl.reserveChunk();
+        if (creditCount === 0) await waitForCredit();
+        isTimed = creditCount === 0;
+        if (isTimed) return timedFlowControl.reserveChunk();
         creditCount--;
         return Math.min(packetLength, maxChunkLength);
     }

@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
+import { act, fireEvent, screen, within } from '@testing-library/react-native';
 
 import { PrinterSetup } from '../index';
 import { OverlayHost } from 'Interface/Shell/OverlayHost';
@@ -8,7 +8,11 @@ import { renderInApp } from 'test/renderInApp';
 const WAIT_OPTIONS = { timeout: 20000 };
 
 const findText = (text) => screen.findByText(text, {}, WAIT_OPTIONS);
-const pressText = async (text) => fireEvent.press(await findText(text));
+
+async function pressText(text) {
+    const element = await findText(text);
+    await act(async () => fireEvent.press(element));
+}
 
 async function renderSetup({ printerChanges, faults = {} } = {}) {
     const app = await createTestApp();
@@ -22,6 +26,7 @@ async function renderSetup({ printerChanges, faults = {} } = {}) {
         </>,
         app
     );
+    if (printerChanges) await findText(/^(Ready|Not ready) ·/);
     return { ...app, getPrinter: () => printer.store.getState().printer };
 }
 
@@ -78,7 +83,7 @@ it('raises the cutter offset by the measured excess length', async () => {
     await findText('88.5');
     await pressText('Save');
 
-    await waitFor(() => expect(getPrinter().cutterOffsetMm).toBe(9.5), WAIT_OPTIONS);
+    expect(getPrinter().cutterOffsetMm).toBe(9.5);
 });
 
 it('keeps the calibration when the same model is paired at a new address', async () => {
