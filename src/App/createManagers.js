@@ -9,10 +9,12 @@ import { createDiceManager } from 'Managers/DiceManager';
 import { createFavoriteManager } from 'Managers/FavoriteManager';
 import { createGameManager } from 'Managers/GameManager';
 import { createImageManager } from 'Managers/ImageManager';
+import { createMicrophoneAccessManager } from 'Managers/MicrophoneAccessManager';
 import { createModeManager } from 'Managers/ModeManager';
 import { createMomirManager } from 'Managers/MomirManager';
 import { createNavigationManager } from 'Managers/NavigationManager';
 import { createNoticeManager } from 'Managers/NoticeManager';
+import { createOnboardingManager } from 'Managers/OnboardingManager';
 import { createPrintQueueManager } from 'Managers/PrintQueueManager';
 import { createPrinterManager } from 'Managers/PrinterManager';
 import { createPrintsManager } from 'Managers/PrintsManager';
@@ -72,7 +74,9 @@ export function createManagers(adapters) {
         momir,
         modes
     });
-    const board = createBoardManager({ adapters, game, navigation, voice });
+    const microphoneAccess = createMicrophoneAccessManager({ adapters, voice });
+    const onboarding = createOnboardingManager({ userStorage });
+    const board = createBoardManager({ adapters, game, navigation, voice, onboarding });
 
     return {
         userStorage,
@@ -96,6 +100,8 @@ export function createManagers(adapters) {
         modes,
         chaosDraft,
         voice,
+        microphoneAccess,
+        onboarding,
         board
     };
 }

@@ -13,13 +13,17 @@ async function createDirectories(files, userStorage) {
 /** Builds the managers and loads the player's data. Resolves with the value of AppContext. */
 export async function startApp(adapters) {
     const managers = createManagers(adapters);
-    const { userStorage, settings, game, customTokens, artworks, printer, printQueue, chaosDraft, voice } = managers;
+    const { userStorage, settings, game, customTokens, artworks, printer, printQueue, chaosDraft, voice, onboarding } =
+        managers;
 
     await createDirectories(adapters.files, userStorage);
     await settings.loadState();
-    await Promise.all([game, customTokens, artworks, printer, chaosDraft, voice].map((manager) => manager.loadState()));
+    await Promise.all(
+        [game, customTokens, artworks, printer, chaosDraft, voice, onboarding].map((manager) => manager.loadState())
+    );
     await printQueue.loadState();
 
+    managers.microphoneAccess.loadState();
     adapters.appState.addEventListener('change', userStorage.flushDocuments);
     return { adapters, managers };
 }

@@ -10,4 +10,5 @@ export { MatchPicker } from './Overlays/MatchPicker';
 export { NewGame } from './Overlays/NewGame';
 export { PrinterModelChoice } from './Overlays/PrinterModelChoice';
 export { SeatDetail } from './Overlays/SeatDetail';
+export { SetupChecklist } from './Overlays/SetupChecklist';
 export { TypedCommand } from './Overlays/TypedCommand';

@@ -8,6 +8,7 @@ export { FavoriteStory } from './Pages/FavoriteStory';
 export { Favorites } from './Pages/Favorites';
 export { GameModes } from './Pages/GameModes';
 export { Guide } from './Pages/Guide';
+export { GuideTopic } from './Pages/GuideTopic';
 export { LicenseText } from './Pages/LicenseText';
 export { Licenses } from './Pages/Licenses';
 export { Planechase } from './Pages/Planechase';

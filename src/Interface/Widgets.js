@@ -2,6 +2,7 @@ export { CardDataGate } from './Widgets/CardDataGate';
 export { CardDataProgress } from './Widgets/CardDataProgress';
 export { CardDataSettings } from './Widgets/CardDataSettings';
 export { CardImage } from './Widgets/CardImage';
+export { FirstRunBar } from './Widgets/FirstRunBar';
 export { ModeBanner } from './Widgets/ModeBanner';
 export { ModeCard } from './Widgets/ModeCard';
 export { ModeChip } from './Widgets/ModeChip';

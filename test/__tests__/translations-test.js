@@ -4,6 +4,7 @@ import path from 'node:path';
 import en from 'res/langs/en';
 
 const SOURCE_DIRECTORY = path.join(__dirname, '../../src');
+const COMMENT_LINE = /^\s*(\/\/|\/?\*).*$/gm;
 const PLURAL_SUFFIX = /_(zero|one|other)$/;
 const NAMESPACE_PATTERN = `(?:${Object.keys(en).join('|')})`;
 
@@ -18,7 +19,8 @@ function listKeys(translations, prefix = '') {
 const sourceCode = readdirSync(SOURCE_DIRECTORY, { recursive: true })
     .filter((filePath) => filePath.endsWith('.js') && !filePath.includes('__tests__'))
     .map((filePath) => readFileSync(path.join(SOURCE_DIRECTORY, filePath), 'utf8'))
-    .join('\n');
+    .join('\n')
+    .replace(COMMENT_LINE, '');
 
 /** Matches a key in quotes, or a template such as `dice.coinFaces.${face}`. */
 const KEY_REFERENCE = new RegExp(`['\`](${NAMESPACE_PATTERN}\\.(?:[\\w.-]|\\$\\{[^}]+\\})+)['\`]`, 'g');

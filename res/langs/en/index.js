@@ -4,12 +4,14 @@ import board from './board.json';
 import catalog from './catalog.json';
 import chaosDraft from './chaosDraft.json';
 import common from './common.json';
+import crash from './crash.json';
 import dice from './dice.json';
 import favorites from './favorites.json';
 import game from './game.json';
 import guide from './guide.json';
 import identities from './identities.json';
 import modes from './modes.json';
+import onboarding from './onboarding.json';
 import planechase from './planechase.json';
 import printer from './printer.json';
 import prints from './prints.json';
@@ -29,12 +31,14 @@ export default {
     catalog,
     chaosDraft,
     common,
+    crash,
     dice,
     favorites,
     game,
     guide,
     identities,
     modes,
+    onboarding,
     planechase,
     printer,
     prints,

@@ -1,6 +1,7 @@
 import { useLayoutEffect } from 'react';
 import { StatusBar, useWindowDimensions, View } from 'react-native';
 
+import { CrashBoundary } from './CrashBoundary';
 import { Navigator } from './Navigator';
 import { NoticeHost } from './NoticeHost';
 import { OverlayHost } from './OverlayHost';
@@ -30,11 +31,13 @@ export function Shell() {
     return (
         <View style={styles.layer}>
             <StatusBar barStyle='light-content' />
-            <PageLayer>
-                <Navigator />
-            </PageLayer>
-            <OverlayHost />
-            <NoticeHost />
+            <CrashBoundary>
+                <PageLayer>
+                    <Navigator />
+                </PageLayer>
+                <OverlayHost />
+                <NoticeHost />
+            </CrashBoundary>
         </View>
     );
 }

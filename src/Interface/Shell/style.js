@@ -1,9 +1,10 @@
 import { StyleSheet } from 'react-native';
 
-import { colors } from 'res/themes';
+import { colors, sizes } from 'res/themes';
 
 export default StyleSheet.create({
     layer: { flex: 1, backgroundColor: colors.background },
+    crashContent: { flexGrow: 1, padding: sizes.pagePadding },
     noticeArea: {
         position: 'absolute',
         left: 16,

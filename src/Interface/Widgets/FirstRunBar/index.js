@@ -1,0 +1,53 @@
+import Lightbulb from 'lucide-react-native/icons/lightbulb';
+import X from 'lucide-react-native/icons/x';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import styles from './style';
+import { useManagers, useManagerState } from 'App/AppContext';
+import { getHintTopic } from 'Domain/Onboarding/hints';
+import { Chip, Icon, IconButton, Text } from 'Interface/Components';
+import { useSetupSteps } from 'Interface/hooks/useSetupSteps';
+import { Touchable } from 'Interface/Primitives';
+
+const MAX_HINT_FONT_SCALE = 1.2;
+
+/** The next gesture hint and the set-up progress. It sits below the seats, so that it covers none of them. */
+export function FirstRunBar() {
+    const { t } = useTranslation();
+    const { navigation, onboarding } = useManagers();
+    const topic = useManagerState('onboarding', getHintTopic);
+    const isChecklistDismissed = useManagerState('onboarding', (state) => state.isChecklistDismissed);
+    const steps = useSetupSteps();
+    const doneCount = steps.filter((step) => step.isDone).length;
+    const hasChecklist = !isChecklistDismissed && doneCount < steps.length;
+    if (!topic && !hasChecklist) return null;
+
+    const openChecklist = () => navigation.openOverlay('SetupChecklist');
+    const openTopic = () => navigation.openPage('GuideTopic', { topic });
+
+    return (
+        <View testID='first-run-bar' style={styles.bar}>
+            <Touchable onPress={topic ? openTopic : openChecklist} style={styles.hint}>
+                <Icon icon={Lightbulb} size={20} color='warning' />
+                <Text
+                    variant='caption'
+                    numberOfLines={2}
+                    maxFontSizeMultiplier={MAX_HINT_FONT_SCALE}
+                    style={styles.hintText}
+                >
+                    {topic ? t(`onboarding.hints.${topic}`) : t('onboarding.reminder')}
+                </Text>
+            </Touchable>
+            {hasChecklist ? (
+                <Chip
+                    isSelected
+                    label={t('onboarding.progress', { doneCount, stepCount: steps.length })}
+                    onPress={openChecklist}
+                />
+            ) : (
+                <IconButton icon={X} size={18} label={t('onboarding.hideHints')} onPress={onboarding.hideHints} />
+            )}
+        </View>
+    );
+}
