@@ -104,7 +104,7 @@ it('bug report 10: life taps work during a slow Bluetooth job', async () => {
     expect(await app.page.getByTestId('queue-pill').getAttribute('aria-label')).toBe('Print queue: Printing, 1 left');
 });
 
-it('reorders a job that is dragged by its handle', async () => {
+it('reorders jobs by consecutive drags of their handles', async () => {
     const app = await openAppWithCards();
     await callPrintQueue(app, 'pauseQueue');
     await enqueueTokens(app, ['Clue', 'Food', 'Bird']);
@@ -114,4 +114,9 @@ it('reorders a job that is dragged by its handle', async () => {
     await app.touch.releasePoints();
 
     await waitForAssertion(async () => expect(await getJobTitles(app)).toEqual(['Bird', 'Clue', 'Food']));
+
+    await dragJob(app, 0, 1);
+    await app.touch.releasePoints();
+
+    await waitForAssertion(async () => expect(await getJobTitles(app)).toEqual(['Clue', 'Bird', 'Food']));
 });

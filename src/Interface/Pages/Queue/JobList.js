@@ -17,6 +17,7 @@ export function JobList() {
 
     return (
         <ReorderableList
+            testID='job-list'
             data={jobs}
             renderItem={renderJob}
             keyExtractor={getJobKey}

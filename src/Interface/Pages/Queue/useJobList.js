@@ -8,14 +8,17 @@ import { sizes } from 'res/themes';
 // The list calls `onReorder` after its drop animation, but not for a drop that needs no animation.
 const DROP_TIMEOUT_MS = 600;
 
-/** The list tracks a drag by index, so it shows a snapshot until the drop while the queue keeps printing. */
+/**
+ * The list tracks a drag by index, so it shows a snapshot until the drop while the queue keeps printing. It may call
+ * the drag handlers of an earlier render, so they read refs and the store instead of render values.
+ */
 export function useJobList() {
     const { clock, haptics } = useAdapters();
     const { printQueue } = useManagers();
     const currentJobs = useManagerState('printQueue', (queue) => queue.jobs);
     const [snapshot, setSnapshot] = useState(null);
+    const snapshotRef = useRef(null);
     const dropTimerId = useRef();
-    const jobs = snapshot ?? currentJobs;
 
     // The negative hit slop leaves the page's edge to the iOS back swipe.
     const panGesture = useMemo(() => Gesture.Pan().hitSlop({ left: -sizes.pagePadding }), []);
@@ -27,12 +30,15 @@ export function useJobList() {
     function startDrag() {
         clock.clearTimeout(dropTimerId.current);
         haptics.triggerHaptic('impact');
-        setSnapshot(jobs);
+        snapshotRef.current = printQueue.store.getState().jobs;
+        setSnapshot(snapshotRef.current);
     }
 
+    /** A target that has printed during the drag has the index -1, which moves the job to the front. */
     function dropJob(sourceIndex, targetIndex) {
-        const currentTargetIndex = printQueue.store.getState().jobs.findIndex(({ id }) => id === jobs[targetIndex].id);
-        printQueue.moveJob(jobs[sourceIndex].id, currentTargetIndex);
+        const targetJobId = snapshotRef.current[targetIndex]?.id;
+        const currentTargetIndex = printQueue.store.getState().jobs.findIndex(({ id }) => id === targetJobId);
+        printQueue.moveJob(snapshotRef.current[sourceIndex]?.id, currentTargetIndex);
         dropTimerId.current = clock.setTimeout(releaseSnapshot, DROP_TIMEOUT_MS);
     }
 
@@ -46,5 +52,5 @@ export function useJobList() {
         scheduleOnRN(dropJob, from, to);
     }
 
-    return { jobs, panGesture, handleDragStart, handleDragEnd, releaseSnapshot };
+    return { jobs: snapshot ?? currentJobs, panGesture, handleDragStart, handleDragEnd, releaseSnapshot };
 }
