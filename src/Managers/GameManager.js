@@ -6,6 +6,7 @@ import { openGameLog } from 'Data/User/gameLog';
 import { gameEventSchema } from 'Domain/Game/events';
 import { gameSetupSchema, getMaxPlayerCount, PLAYER_COUNTS } from 'Domain/Game/game';
 import { createHistory, reduceHistory } from 'Domain/Game/history';
+import { requiresNewGame } from 'Domain/Modes/modeState';
 import { i18n } from 'Utils/i18n';
 import { createId, pickIndex } from 'Utils/random';
 
@@ -75,6 +76,11 @@ export function createGameManager({ adapters, userStorage, settings, notices, na
     /** Returns whether `playerCount` was accepted. */
     function setPlayerCount(playerCount) {
         if (!checkPlayerCount(playerCount)) return false;
+        const { game } = store.getState();
+        if (requiresNewGame(game, playerCount)) {
+            navigation.openOverlay('NewGame', { initialSetup: { playerCount } });
+            return false;
+        }
         dispatchEvent({ kind: 'setPlayerCount', payload: { playerCount } });
         notices.speakFeedback(i18n.t('game.playerCount', { playerCount }));
         return true;

@@ -6,7 +6,7 @@ import { createPlanechaseSetup } from 'Domain/Modes/planechase';
 import { createTreacherySetup } from 'Domain/Modes/treachery';
 import { i18n } from 'Utils/i18n';
 
-/** Deals and plays Archenemy, Treachery and Planechase. It has no store: their state is `game.modeState`. */
+/** Deals and plays Archenemy, Treachery and Planechase. It has no store: their state is part of the game. */
 export function createModeManager(dependencies) {
     const { adapters, game, notices, catalog } = dependencies;
     const { prefetchTopCard, ...deckActions } = createDeckActions(dependencies);

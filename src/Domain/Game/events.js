@@ -2,6 +2,7 @@ import * as v from 'valibot';
 
 import { COUNTERS, createSeat, integerSchema, PARTNERS, playerCountSchema, seatIndexSchema } from './game';
 import { createDamageStat, getStatValue, isSameCommander } from './stats';
+import { MODE_EVENT_KINDS } from 'Domain/Modes/modeEvents';
 
 /** @typedef {{ kind: keyof EVENT_KINDS, payload: object, time: number }} GameEvent */
 
@@ -70,7 +71,8 @@ const EVENT_KINDS = {
     setMonarch: { payloadFields: DESIGNATION_FIELDS, reduceGame: setMonarch },
     setBlessing: { payloadFields: DESIGNATION_FIELDS, reduceGame: setBlessing },
     setFirstPlayer: { payloadFields: { seatIndex: seatIndexSchema }, reduceGame: setFirstPlayer },
-    setPlayerCount: { payloadFields: { playerCount: playerCountSchema }, reduceGame: setPlayerCount }
+    setPlayerCount: { payloadFields: { playerCount: playerCountSchema }, reduceGame: setPlayerCount },
+    ...MODE_EVENT_KINDS
 };
 
 export const gameEventSchema = v.variant(

@@ -1,5 +1,7 @@
 import * as v from 'valibot';
 
+import { hasValidModeState } from 'Domain/Modes/modeState';
+
 /**
  * @typedef {{ sourceIndex: number, partner: 'A' | 'B', amount: number }} CommanderDamage
  *
@@ -37,16 +39,19 @@ export const integerSchema = v.pipe(v.number(), v.safeInteger());
 export const seatIndexSchema = v.pipe(integerSchema, v.minValue(0), v.maxValue(MAX_PLAYER_COUNT - 1));
 export const playerCountSchema = v.picklist(PLAYER_COUNTS);
 
-export const gameSetupSchema = v.object({
-    id: v.string(),
-    startedAt: v.number(),
-    playerCount: playerCountSchema,
-    startingLife: integerSchema,
-    mode: v.optional(v.picklist(GAME_MODES), 'standard'),
-    modeState: v.optional(v.unknown(), null),
-    firstPlayerIndex: v.nullish(seatIndexSchema, null),
-    seatLifeTotals: v.optional(v.array(integerSchema))
-});
+export const gameSetupSchema = v.pipe(
+    v.object({
+        id: v.string(),
+        startedAt: v.number(),
+        playerCount: playerCountSchema,
+        startingLife: integerSchema,
+        mode: v.optional(v.picklist(GAME_MODES), 'standard'),
+        modeState: v.optional(v.unknown(), null),
+        firstPlayerIndex: v.nullish(seatIndexSchema, null),
+        seatLifeTotals: v.optional(v.array(integerSchema))
+    }),
+    v.check(hasValidModeState, 'modeState does not match mode')
+);
 
 /** @returns {Seat} */
 export function createSeat(life) {

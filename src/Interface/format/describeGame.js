@@ -1,3 +1,5 @@
+import { describeModeEvent } from './describeModeEvent';
+import { getEventMode } from 'Domain/Modes/modeEvents';
 import { i18n } from 'Utils/i18n';
 
 const UPSIDE_DOWN_DIGITS = { 0: '0', 6: '9', 8: '8', 9: '6' };
@@ -42,6 +44,6 @@ const EVENT_FORMATTERS = {
 };
 
 /** Returns a short name for a game event, without its seat: "Poison +1". */
-export function describeGameEvent({ kind, payload }) {
-    return EVENT_FORMATTERS[kind](payload);
+export function describeGameEvent(event) {
+    return getEventMode(event) ? describeModeEvent(event) : EVENT_FORMATTERS[event.kind](event.payload);
 }

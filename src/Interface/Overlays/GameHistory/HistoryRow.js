@@ -3,8 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import styles from './style';
+import { getEventMode } from 'Domain/Modes/modeEvents';
 import { IconTile, Text } from 'Interface/Components';
 import { describeGameEvent, formatInteger } from 'Interface/format/describeGame';
+import { MODE_ICONS } from 'Interface/format/modeIcons';
 import { SeatBadge } from 'Interface/Widgets';
 
 const BADGE_SIZE = 30;
@@ -29,7 +31,7 @@ export function HistoryRow({ entry }) {
             {hasSeat ? (
                 <SeatBadge seatIndex={seatIndex} size={BADGE_SIZE} />
             ) : (
-                <IconTile icon={Users} size={BADGE_SIZE} />
+                <IconTile icon={MODE_ICONS[getEventMode(event)] ?? Users} size={BADGE_SIZE} />
             )}
             <View style={styles.texts}>
                 <Text

@@ -1,8 +1,11 @@
 import { useTranslation } from 'react-i18next';
 
+import { ArchenemySeatChoice } from './ArchenemySeatChoice';
+import { ModeOptions } from './ModeOptions';
 import { useNewGame } from './useNewGame';
 import { STARTING_LIFE_TOTALS } from 'Constants/settings';
 import { MAX_PLAYER_COUNT, PLAYER_COUNTS } from 'Domain/Game/game';
+import { getMinPlayerCount } from 'Domain/Modes/modeState';
 import { ButtonRow, Dialog, Section, SegmentedControl, Text } from 'Interface/Components';
 
 const createOption = (value) => ({ value, label: String(value) });
@@ -10,10 +13,10 @@ const createOption = (value) => ({ value, label: String(value) });
 /** `initialSetup` preselects options, such as `playerCount`, in place of the current game's. */
 export function NewGame({ initialSetup, onClose }) {
     const { t } = useTranslation();
-    const { setup, maxPlayerCount, updateSetup, startGame } = useNewGame(initialSetup);
+    const { setup, maxPlayerCount, isCardDataMissing, updateSetup, startGame } = useNewGame(initialSetup);
     const buttons = [
         { label: t('game.newGame.cancel'), variant: 'secondary', onPress: onClose },
-        { label: t('game.newGame.confirm'), onPress: startGame }
+        { label: t('game.newGame.confirm'), isDisabled: isCardDataMissing, onPress: startGame }
     ];
 
     return (
@@ -28,7 +31,7 @@ export function NewGame({ initialSetup, onClose }) {
                     label={t('game.newGame.players')}
                     options={PLAYER_COUNTS.map((count) => ({
                         ...createOption(count),
-                        isDisabled: count > maxPlayerCount
+                        isDisabled: count < getMinPlayerCount(setup.mode) || count > maxPlayerCount
                     }))}
                     value={setup.playerCount}
                     onChange={(playerCount) => updateSetup({ playerCount })}
@@ -39,14 +42,19 @@ export function NewGame({ initialSetup, onClose }) {
                     </Text>
                 )}
             </Section>
-            <Section title={t('game.newGame.startingLife')}>
-                <SegmentedControl
-                    label={t('game.newGame.startingLife')}
-                    options={STARTING_LIFE_TOTALS.map(createOption)}
-                    value={setup.startingLife}
-                    onChange={(startingLife) => updateSetup({ startingLife })}
-                />
-            </Section>
+            {setup.mode === 'archenemy' ? (
+                <ArchenemySeatChoice setup={setup} onChange={updateSetup} />
+            ) : (
+                <Section title={t('game.newGame.startingLife')}>
+                    <SegmentedControl
+                        label={t('game.newGame.startingLife')}
+                        options={STARTING_LIFE_TOTALS.map(createOption)}
+                        value={setup.startingLife}
+                        onChange={(startingLife) => updateSetup({ startingLife })}
+                    />
+                </Section>
+            )}
+            <ModeOptions setup={setup} isCardDataMissing={isCardDataMissing} onChange={updateSetup} />
         </Dialog>
     );
 }

@@ -1,26 +1,41 @@
 import { useState } from 'react';
 
 import { useManagers, useManagerState } from 'App/AppContext';
+import { MODE_PAGE_NAMES } from 'Constants/modes';
 import { getMaxPlayerCount } from 'Domain/Game/game';
+import { clampGameOptions, getMinPlayerCount, requiresCardData } from 'Domain/Modes/modeState';
 
 export function useNewGame(initialSetup) {
-    const { game, navigation, settings } = useManagers();
+    const { game, modes, navigation, settings } = useManagers();
     const maxPlayerCount = useManagerState('navigation', (state) => getMaxPlayerCount(state.isTablet));
-    const [setup, setSetup] = useState(() => ({
-        playerCount: Math.min(game.store.getState().game.playerCount, maxPlayerCount),
-        startingLife: settings.store.getState().startingLife,
-        ...initialSetup
-    }));
+    const catalogStatus = useManagerState('catalog', (state) => state.status);
+    const [setup, setSetup] = useState(createInitialSetup);
+
+    /** Keeps the current mode unless the preselected player count is too low for it. */
+    function createInitialSetup() {
+        const currentGame = game.store.getState().game;
+        const playerCount = initialSetup?.playerCount ?? Math.min(currentGame.playerCount, maxPlayerCount);
+        return clampGameOptions({
+            playerCount,
+            startingLife: settings.store.getState().startingLife,
+            mode: playerCount < getMinPlayerCount(currentGame.mode) ? 'standard' : currentGame.mode,
+            archenemyIndex: 0,
+            isRolesOnly: false,
+            ...initialSetup
+        });
+    }
 
     function updateSetup(changes) {
-        setSetup({ ...setup, ...changes });
+        setSetup(clampGameOptions({ ...setup, ...changes }));
     }
 
-    function startGame() {
-        if (!game.startGame(setup)) return;
+    async function startGame() {
+        if (!(await modes.startGame(setup))) return;
         settings.updateSettings({ startingLife: setup.startingLife });
         navigation.returnToBoard();
+        if (setup.mode !== 'standard') navigation.openPage(MODE_PAGE_NAMES[setup.mode]);
     }
 
-    return { setup, maxPlayerCount, updateSetup, startGame };
+    const isCardDataMissing = requiresCardData(setup.mode) && catalogStatus === 'missing';
+    return { setup, maxPlayerCount, isCardDataMissing, updateSetup, startGame };
 }

@@ -7,7 +7,7 @@ import { useManagers } from 'App/AppContext';
 import { BAR_HEIGHT_DP } from 'Domain/Gestures/Layout/boardLayout';
 import { Icon } from 'Interface/Components';
 import { Touchable } from 'Interface/Primitives';
-import { QueuePill } from 'Interface/Widgets';
+import { ModeChip, QueuePill } from 'Interface/Widgets';
 
 /** The ordinary buttons on both sides of the dial. */
 export function CenterBar({ dial }) {
@@ -21,6 +21,7 @@ export function CenterBar({ dial }) {
                 <QueuePill />
             </View>
             <View style={[styles.barSide, styles.rightBarSide, sideStyle]}>
+                <ModeChip />
                 <Touchable
                     aria-label={t('guide.title')}
                     onPress={() => navigation.openPage('Guide')}

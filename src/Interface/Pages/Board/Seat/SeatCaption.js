@@ -10,8 +10,10 @@ import styles from './style';
 import { Numeral } from '../Numeral';
 import boardStyles, { getBoxStyle } from '../style';
 import { useManagerState } from 'App/AppContext';
+import { getPublicRole } from 'Domain/Modes/modeState';
 import { Icon } from 'Interface/Components';
 import { describeGameEvent } from 'Interface/format/describeGame';
+import { ROLE_ICONS } from 'Interface/format/modeIcons';
 import { colors } from 'res/themes';
 
 function CaptionPill({ box, icon, color, text, label, testID }) {
@@ -30,10 +32,12 @@ function CaptionPill({ box, icon, color, text, label, testID }) {
 
 const ACTION_ICONS = { undo: Undo2, redo: Redo2 };
 
-/** The bottom line of a seat: a dial step, else the cause of defeat, else the latest event, else the minus sign. */
+/** The bottom line of a seat: the first of a dial step, the defeat, the latest event, a public role and the minus sign. */
 export function SeatCaption({ seatIndex, defeat, contentLayout }) {
     const { t } = useTranslation();
     const caption = useManagerState('game', (state) => state.captions[seatIndex]);
+    const role = useManagerState('game', (state) => getPublicRole(state.game, seatIndex));
+    const roleName = role && t(`modes.roles.${role}`);
     const seatNumber = seatIndex + 1;
 
     if (caption && (caption.actionType !== 'apply' || !defeat)) {
@@ -50,7 +54,8 @@ export function SeatCaption({ seatIndex, defeat, contentLayout }) {
         );
     }
     if (defeat) {
-        const text = t(`game.defeats.${defeat.cause}`, { value: defeat.value });
+        const cause = t(`game.defeats.${defeat.cause}`, { value: defeat.value });
+        const text = role ? t('modes.defeatedRole', { roleName, cause }) : cause;
         return (
             <CaptionPill
                 box={contentLayout.caption}
@@ -59,6 +64,18 @@ export function SeatCaption({ seatIndex, defeat, contentLayout }) {
                 text={text}
                 label={t('board.defeatLabel', { seatNumber, text })}
                 testID={`seat-${seatNumber}-defeat`}
+            />
+        );
+    }
+    if (role) {
+        return (
+            <CaptionPill
+                box={contentLayout.caption}
+                icon={ROLE_ICONS[role]}
+                color='warning'
+                text={roleName}
+                label={t('modes.roleLabel', { seatNumber, roleName })}
+                testID={`seat-${seatNumber}-role`}
             />
         );
     }
