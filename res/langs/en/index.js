@@ -1,6 +1,7 @@
 import about from './about.json';
 import archenemy from './archenemy.json';
 import board from './board.json';
+import camera from './camera.json';
 import catalog from './catalog.json';
 import chaosDraft from './chaosDraft.json';
 import common from './common.json';
@@ -28,6 +29,7 @@ export default {
     about,
     archenemy,
     board,
+    camera,
     catalog,
     chaosDraft,
     common,
