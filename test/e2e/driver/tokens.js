@@ -2,6 +2,9 @@ import sharp from 'sharp';
 
 import { getCenterPoint } from './createTouchScreen';
 
+// Chromium treats a finger that lifts in motion as a fling, and then sends no click for the next tap.
+const FLING_PREVENTION_DELAY_MS = 150;
+
 const PHOTO_SVG = `<svg xmlns="http://www.w3.org/2000/svg" width="2400" height="1800" viewBox="0 0 400 300">
     <linearGradient id="sky" x2="0" y2="1"><stop stop-color="#5AA9F0"/><stop offset="1" stop-color="#FFE3B8"/></linearGradient>
     <rect width="400" height="300" fill="url(#sky)"/><circle cx="255" cy="90" r="34" fill="#FFF8E0"/>
@@ -31,9 +34,20 @@ export async function openToken(app, name) {
     await getPager(app).waitFor();
 }
 
+/** Drags from the center of `locator` to `endPoint`, and keeps the finger down. */
+async function dragElement(app, locator, endPoint) {
+    const { x, y } = await getCenterPoint(locator);
+    await app.touch.pressPoints([{ x, y }]);
+    for (const fraction of [0.1, 0.15, 0.5, 1]) {
+        await app.touch.movePoints([{ x: x + (endPoint.x - x) * fraction, y: y + (endPoint.y - y) * fraction }]);
+    }
+    await app.page.waitForTimeout(FLING_PREVENTION_DELAY_MS);
+}
+
 /** Swipes to the artwork at the one-based `number`, which must be the next one. */
 export async function swipeToArtwork(app, number) {
-    await app.touch.swipePoints([await getCenterPoint(getPager(app))], { x: -180, y: 0 });
+    await dragElement(app, getPager(app), { ...(await getCenterPoint(getPager(app))), x: 1 });
+    await app.touch.releasePoints();
     await app.findText(new RegExp(`\\b${number} of \\d+$`)).waitFor();
 }
 
@@ -49,11 +63,7 @@ export async function pinArtwork(app) {
 
 /** Drags the heart to `endPoint` and keeps holding it. */
 export async function dragHeart(app, endPoint) {
-    const { x, y } = await getCenterPoint(app.page.getByRole('button', { name: 'Add to favorites' }));
-    await app.touch.pressPoints([{ x, y }]);
-    for (const fraction of [0.05, 0.1, 0.5, 1]) {
-        await app.touch.movePoints([{ x: x + (endPoint.x - x) * fraction, y: y + (endPoint.y - y) * fraction }]);
-    }
+    await dragElement(app, app.page.getByRole('button', { name: 'Add to favorites' }), endPoint);
 }
 
 /** Fills the editor's text fields. The keys of `valuesByLabel` are their labels. */
