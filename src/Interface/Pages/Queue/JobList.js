@@ -10,10 +10,9 @@ const RENDERED_SCREEN_COUNT = 5;
 const DRAGGED_CELL_STYLE = { opacity: 1 };
 
 const renderJob = ({ item }) => <JobRow job={item} />;
-const getJobKey = (job) => job.id;
 
 export function JobList() {
-    const { jobs, panGesture, handleDragStart, handleDragEnd, releaseSnapshot } = useJobList();
+    const { jobs, getJobKey, panGesture, handleDragStart, handleDragEnd, releaseSnapshot } = useJobList();
 
     return (
         <ReorderableList

@@ -19,11 +19,20 @@ export function useJobList() {
     const [snapshot, setSnapshot] = useState(null);
     const snapshotRef = useRef(null);
     const dropTimerId = useRef();
+    const displacedJobs = useRef([]);
+    const [keyRevisions, setKeyRevisions] = useState({});
 
     // The negative hit slop leaves the page's edge to the iOS back swipe.
     const panGesture = useMemo(() => Gesture.Pan().hitSlop({ left: -sizes.pagePadding }), []);
 
+    /** A row keeps its drag offset until it remounts, so each displaced job gets a new key. */
     function releaseSnapshot() {
+        const jobIds = displacedJobs.current.map(({ id }) => id);
+        clock.clearTimeout(dropTimerId.current);
+        setKeyRevisions((revisions) => ({
+            ...revisions,
+            ...Object.fromEntries(jobIds.map((id) => [id, (revisions[id] ?? 0) + 1]))
+        }));
         setSnapshot(null);
     }
 
@@ -39,6 +48,10 @@ export function useJobList() {
         const targetJobId = snapshotRef.current[targetIndex]?.id;
         const currentTargetIndex = printQueue.store.getState().jobs.findIndex(({ id }) => id === targetJobId);
         printQueue.moveJob(snapshotRef.current[sourceIndex]?.id, currentTargetIndex);
+        displacedJobs.current = snapshotRef.current.slice(
+            Math.min(sourceIndex, targetIndex),
+            Math.max(sourceIndex, targetIndex) + 1
+        );
         dropTimerId.current = clock.setTimeout(releaseSnapshot, DROP_TIMEOUT_MS);
     }
 
@@ -52,5 +65,12 @@ export function useJobList() {
         scheduleOnRN(dropJob, from, to);
     }
 
-    return { jobs: snapshot ?? currentJobs, panGesture, handleDragStart, handleDragEnd, releaseSnapshot };
+    return {
+        jobs: snapshot ?? currentJobs,
+        getJobKey: ({ id }) => `${id}:${keyRevisions[id] ?? 0}`,
+        panGesture,
+        handleDragStart,
+        handleDragEnd,
+        releaseSnapshot
+    };
 }
