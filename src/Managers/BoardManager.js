@@ -7,7 +7,7 @@ const MAX_TIMER_LAG_MS = 50;
 const INPUT_DRAIN_DELAY_MS = 32;
 
 /** Runs the pointer state machine and performs the gestures that it recognizes. */
-export function createBoardManager({ adapters, game, navigation, voice }) {
+export function createBoardManager({ adapters, game, navigation, voice, onboarding }) {
     const { clock, haptics } = adapters;
     const store = createStore(() => ({ ...INITIAL_POINTER_STATE, glyphHelpSeatIndex: null }));
     let layout = null;
@@ -33,7 +33,7 @@ export function createBoardManager({ adapters, game, navigation, voice }) {
     const dispatchEvent = ({ event }) => game.dispatchEvent(event);
     const openSeatDetail = ({ seatIndex }) => navigation.openOverlay('SeatDetail', { seatIndex });
 
-    /** By gesture type. `runAction` returns false when it changed nothing, which suppresses the haptic. */
+    /** By gesture type. `runAction` returns false when it changed nothing. */
     const gestureHandlers = {
         lifeTap: { haptic: 'tick', runAction: dispatchEvent },
         lifeHold: { haptic: 'impact', runAction: dispatchEvent },
@@ -59,8 +59,9 @@ export function createBoardManager({ adapters, game, navigation, voice }) {
     /** Every recognized gesture, and every screen reader action that stands for one, passes through here. */
     function performGesture(gesture) {
         const { haptic, runAction } = gestureHandlers[gesture.type];
-        const hasEffect = runAction?.(gesture) !== false;
-        if (haptic && hasEffect) haptics.triggerHaptic(haptic);
+        if (runAction?.(gesture) === false) return;
+        if (haptic) haptics.triggerHaptic(haptic);
+        onboarding.recordGesture(gesture.type);
     }
 
     function processEvent(event) {

@@ -1,6 +1,7 @@
 import { getMaxPlayerCount, PLAYER_COUNTS } from 'Domain/Game/game';
 import * as board from 'test/e2e/driver/board';
 import { getCenterPoint } from 'test/e2e/driver/createTouchScreen';
+import { skipOnboarding } from 'test/e2e/driver/onboarding';
 import {
     createCounterEvent,
     createDamageEvent,
@@ -50,6 +51,7 @@ export default {
     },
 
     async crowded(app, captureScreenshot) {
+        await skipOnboarding(app);
         for (const playerCount of listPlayerCounts(app)) {
             const setup = { playerCount, startingLife: 40 };
             await app.page.evaluate((options) => window.preview.managers.game.startGame(options), setup);
@@ -63,6 +65,7 @@ export default {
     },
 
     async play(app, captureScreenshot) {
+        await skipOnboarding(app);
         await prepareGame(app, MID_GAME_EVENTS);
         await board.dispatchGameEvents(app, [createLifeEvent(1, -3)]);
         await captureScreenshot('chips');

@@ -173,11 +173,14 @@ describe('a strip that was released at zero', () => {
 });
 
 describe('the strip of a chip', () => {
-    function openChipStrip(event) {
+    function getChipPoint() {
         const seatLayout = board.layout.seats[TARGET_INDEX];
+        return toBoardPoint(seatLayout, computeSeatContentLayout(seatLayout, board.getSeat(TARGET_INDEX)).chips[0]);
+    }
+
+    function openChipStrip(event) {
         board.managers.game.dispatchEvent(event);
-        const [chip] = computeSeatContentLayout(seatLayout, board.getSeat(TARGET_INDEX)).chips;
-        touch.tapPoint(toBoardPoint(seatLayout, chip));
+        touch.tapPoint(getChipPoint());
     }
 
     function slideLane(stepCount) {
@@ -192,6 +195,16 @@ describe('the strip of a chip', () => {
         slideLane(-2);
 
         expect(board.getSeat(TARGET_INDEX)).toMatchObject({ life: 35, commanderDamage: [{ amount: 5 }] });
+    });
+
+    it('does not replace a strip that a drag opened during the tap', () => {
+        board.managers.game.dispatchEvent(createCounterEvent(TARGET_INDEX, 'poison'));
+        touch.pressPoint(getChipPoint(), 1);
+        lockTarget();
+
+        touch.releasePoint(1);
+
+        expect(board.getStrips()).toMatchObject([{ isAttack: true, pointerId: 0 }]);
     });
 
     it('changes commander tax in steps of 2', () => {

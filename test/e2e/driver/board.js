@@ -6,6 +6,7 @@ import { SLIDE_STEP_DP } from 'Domain/Gestures/Pointers/slide';
 import { createArcPath, createLinePath } from 'test/touchPaths';
 
 const GLYPH_SIZE_DP = 100;
+const FLING_REST_MS = 150;
 
 export function findSeatPart(app, seatNumber, partName) {
     return app.page.getByTestId(`seat-${seatNumber}-${partName}`);
@@ -106,6 +107,8 @@ export async function swipeBoard(app, fingerCount) {
     const shiftPoints = (offset) => points.map((point) => ({ ...point, x: point.x + offset }));
     await Promise.all([app.touch.pressPoints(points), app.touch.movePoints(shiftPoints(40))]);
     await app.touch.movePoints(shiftPoints(160));
+    // Chromium treats a release in motion as a fling, and then drops the next click.
+    await app.page.waitForTimeout(FLING_REST_MS);
     await app.touch.releasePoints();
 }
 

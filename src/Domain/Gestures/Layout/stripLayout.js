@@ -23,13 +23,13 @@ function getDialOverlap({ width, height, dial, isMirrored }) {
     return intersectsCircle(dialSideEdge, dial) ? dial.radius - Math.abs(dial.x - dialSideEdge.x) : 0;
 }
 
-/** The strip fits beside the dial. On a small seat it extends outward over its neighbors, within the board. */
+/** The strip fits beside the dial. On a small seat it covers the dial's corner, then extends outward. */
 function computeStripFrame(seat, boardSize) {
     const freeWidth = seat.width - getDialOverlap(seat);
     const width = clamp(freeWidth, MIN_SIZE_DP.width * seat.scale, MAX_SIZE_DP.width * seat.scale);
     const height = clamp(seat.height, MIN_SIZE_DP.height * seat.scale, MAX_SIZE_DP.height * seat.scale);
 
-    const offsetX = Math.min(freeWidth / 2, freeWidth - width / 2);
+    const offsetX = Math.min(Math.max(freeWidth, width) / 2, seat.width - width / 2);
     const center = toBoardPoint(seat, { x: seat.isMirrored ? seat.width - offsetX : offsetX, y: seat.height / 2 });
     const extent = rotateSize({ width, height }, seat.rotation);
     return {

@@ -1,4 +1,4 @@
-import { addStrip } from '../strips';
+import { addStrip, isStripHeld } from '../strips';
 
 /** A stationary pointer is a tap before this delay and a hold after it. */
 export const HOLD_DELAY_MS = 500;
@@ -11,6 +11,7 @@ export function tapControl({ seatIndex, control }, { strips }) {
             return { gestures: [{ type: 'lifeTap', event }] };
         }
         case 'chip':
+            if (isStripHeld(strips, seatIndex)) return {};
             return { strips: addStrip(strips, { seatIndex, stat: control.stat }), gestures: [{ type: 'chipTap' }] };
         case 'seatNumber':
             return { gestures: [{ type: 'seatNumberTap', seatIndex }] };

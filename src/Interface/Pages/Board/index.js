@@ -5,7 +5,7 @@ import { CenterBar } from './CenterBar';
 import styles from './style';
 import { TouchSurface } from './TouchSurface';
 import { useBoard } from './useBoard';
-import { VoiceToast } from 'Interface/Widgets';
+import { FirstRunBar, VoiceToast } from 'Interface/Widgets';
 
 export function Board() {
     const { top, right, bottom, left } = useSafeAreaInsets();
@@ -18,6 +18,7 @@ export function Board() {
                 {layout && <TouchSurface layout={layout} />}
                 {layout && <CenterBar dial={layout.dial} />}
             </View>
+            <FirstRunBar />
             <VoiceToast />
         </View>
     );

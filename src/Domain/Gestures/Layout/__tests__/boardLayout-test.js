@@ -1,13 +1,18 @@
 import { getAngleDifference, getDirection, intersectsCircle, rotateSize } from '../../geometry';
 import { computeBoardLayout, SEAT_GAP_DP } from '../boardLayout';
 import { computeSeatContentLayout } from '../seatContentLayout';
-import devices from 'dev/public/devices.json';
+import previewDevices from 'dev/public/devices.json';
 import { applyGameEvent } from 'Domain/Game/events';
 import { createGame, createSeat, getMaxPlayerCount, PLAYER_COUNTS } from 'Domain/Game/game';
 import { listActiveStats } from 'Domain/Game/stats';
 import { createDamageEvent, GAME_SETUP, listEveryStatEvent } from 'test/gameEvents';
 
 const ROUNDING_TOLERANCE_DP = 0.01;
+const FIRST_RUN_BAR_HEIGHT_DP = 48;
+const devices = {
+    ...previewDevices,
+    smallPhoneOnFirstRun: { ...previewDevices.smallPhone, insetBottom: FIRST_RUN_BAR_HEIGHT_DP }
+};
 const LIFE_TOTALS = [40, -12, 1000];
 const LAYOUT_CASES = Object.keys(devices).flatMap((device) =>
     PLAYER_COUNTS.filter((count) => count <= getMaxPlayerCount(device.startsWith('tablet'))).map((count) => [
