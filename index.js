@@ -13,12 +13,14 @@ import Permissions from 'react-native-permissions';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import shareLibrary from 'react-native-share';
 import TcpSocket from 'react-native-tcp-socket';
+import * as visionCamera from 'react-native-vision-camera';
 
 import { App } from './App';
 import { name as appName } from './app.json';
 import { onDeviceSpeech } from './modules/on-device-speech';
 import { startApp } from 'App/startApp';
 import { createPrinterTransports } from 'Platform/Printer/createPrinterTransports';
+import { createCameraAdapter } from 'Platform/createCameraAdapter';
 import { createFileAdapter } from 'Platform/createFileAdapter';
 import { createGraphicsAdapter, createLinkedFontReader } from 'Platform/createGraphicsAdapter';
 import { createHapticAdapter } from 'Platform/createHapticAdapter';
@@ -58,6 +60,7 @@ const startup = startApp({
         createBleManager: () => new BleManager(),
         clock: systemClock
     }),
+    camera: createCameraAdapter(visionCamera),
     appState: AppState,
     backHandler: BackHandler
 });

@@ -8,6 +8,8 @@ import { createBrowserGraphics } from './standIns/createBrowserGraphics';
 import { createBrowserImagePicker } from './standIns/createBrowserImagePicker';
 import { createBrowserNetwork } from './standIns/createBrowserNetwork';
 import { createBrowserShareLibrary } from './standIns/createBrowserShareLibrary';
+import { createBrowserVisionCamera } from './standIns/createBrowserVisionCamera';
+import { createCameraAdapter } from 'Platform/createCameraAdapter';
 import { createHttpAdapter } from 'Platform/createHttpAdapter';
 import { createPhotoPicker } from 'Platform/createPhotoPicker';
 import { createShareAdapter } from 'Platform/createShareAdapter';
@@ -24,6 +26,7 @@ export async function createPreviewEnvironment() {
     const { fileSystem, files } = await createBrowserFiles(network.fetchUrl);
     const imagePicker = createBrowserImagePicker(fileSystem);
     const printerSimulator = createPrinterSimulator({ clock: systemClock });
+    const visionCamera = createBrowserVisionCamera(fileSystem);
 
     const adapters = {
         clock: systemClock,
@@ -37,6 +40,7 @@ export async function createPreviewEnvironment() {
         linking: Linking,
         graphics: createBrowserGraphics(),
         printerTransports: printerSimulator.printerTransports,
+        camera: createCameraAdapter(visionCamera),
         appState: createFakeAppState(),
         backHandler: createFakeBackHandler(),
         permissions: createFakePermissions(),
@@ -44,5 +48,5 @@ export async function createPreviewEnvironment() {
         ...createFakeOutputDevices()
     };
 
-    return { adapters, network, fileSystem, imagePicker, printerSimulator };
+    return { adapters, network, fileSystem, imagePicker, printerSimulator, visionCamera };
 }

@@ -9,10 +9,12 @@ import { createFakeOutputDevices } from './fakes/createFakeOutputDevices';
 import { createFakePermissions } from './fakes/createFakePermissions';
 import { createFakeShareLibrary } from './fakes/createFakeShareLibrary';
 import { createFakeSpeechRecognizer } from './fakes/createFakeSpeechRecognizer';
+import { createFakeVisionCamera } from './fakes/createFakeVisionCamera';
 import { createSeededRandom } from './fakes/createSeededRandom';
 import { nodeEventLoop } from './fakes/nodeEventLoop';
 import { nodeGraphics } from './fakes/nodeGraphics';
-import { loadDownloadedData, startApp } from 'App/startApp';
+import { finishStartup, startApp } from 'App/startApp';
+import { createCameraAdapter } from 'Platform/createCameraAdapter';
 import { createFileAdapter } from 'Platform/createFileAdapter';
 import { createHttpAdapter } from 'Platform/createHttpAdapter';
 import { createPhotoPicker } from 'Platform/createPhotoPicker';
@@ -40,6 +42,7 @@ export async function createTestApp({
     const files = createFileAdapter(fileSystem);
     const imagePicker = createFakeImagePicker(fileSystem);
     const shareLibrary = createFakeShareLibrary();
+    const visionCamera = createFakeVisionCamera(fileSystem);
     const adapters = {
         clock,
         random: createSeededRandom(),
@@ -52,6 +55,7 @@ export async function createTestApp({
         linking: { openURL: async () => {} },
         graphics: nodeGraphics,
         printerTransports: printerSimulator.printerTransports,
+        camera: createCameraAdapter(visionCamera),
         appState: createFakeAppState(),
         backHandler: createFakeBackHandler(),
         permissions: createFakePermissions(),
@@ -61,6 +65,16 @@ export async function createTestApp({
     };
     const { managers } = await startApp(adapters);
     await pairOnFreshInstall({ adapters, managers });
-    await loadDownloadedData(managers);
-    return { adapters, managers, fileSystem, keyValueStorage, network, printerSimulator, imagePicker, shareLibrary };
+    await finishStartup(managers);
+    return {
+        adapters,
+        managers,
+        fileSystem,
+        keyValueStorage,
+        network,
+        printerSimulator,
+        imagePicker,
+        shareLibrary,
+        visionCamera
+    };
 }

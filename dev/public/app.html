@@ -22,6 +22,13 @@
             * {
                 scrollbar-width: none;
             }
+            /* In a browser, gesture-handler turns off touch scrolling on a view that has a pan gesture. */
+            [data-testid='job-list'] {
+                touch-action: pan-y !important;
+            }
+            [data-testid='drag-handle'] {
+                touch-action: none !important;
+            }
         </style>
     </head>
     <body>

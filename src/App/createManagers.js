@@ -1,9 +1,11 @@
 import { createUserStorage } from 'Data/createUserStorage';
 import { createArtworkManager } from 'Managers/ArtworkManager';
 import { createBoardManager } from 'Managers/BoardManager';
+import { createCardIndexManager } from 'Managers/CardIndexManager';
 import { createCardManager } from 'Managers/CardManager';
 import { createCatalogManager } from 'Managers/CatalogManager';
 import { createChaosDraftManager } from 'Managers/ChaosDraftManager';
+import { createCopyCameraManager } from 'Managers/CopyCameraManager';
 import { createCustomTokenManager } from 'Managers/CustomTokenManager';
 import { createDiceManager } from 'Managers/DiceManager';
 import { createFavoriteManager } from 'Managers/FavoriteManager';
@@ -18,6 +20,7 @@ import { createOnboardingManager } from 'Managers/OnboardingManager';
 import { createPrintQueueManager } from 'Managers/PrintQueueManager';
 import { createPrinterManager } from 'Managers/PrinterManager';
 import { createPrintsManager } from 'Managers/PrintsManager';
+import { createSeatArtManager } from 'Managers/SeatArtManager';
 import { createSettingsManager } from 'Managers/SettingsManager';
 import { createTokenEditorManager } from 'Managers/TokenEditorManager';
 import { createVoiceManager } from 'Managers/VoiceManager';
@@ -77,6 +80,9 @@ export function createManagers(adapters) {
     const microphoneAccess = createMicrophoneAccessManager({ adapters, voice });
     const onboarding = createOnboardingManager({ userStorage });
     const board = createBoardManager({ adapters, game, navigation, voice, onboarding });
+    const copyCamera = createCopyCameraManager({ adapters, notices, printQueue });
+    const cardIndex = createCardIndexManager({ adapters, catalog });
+    const seatArt = createSeatArtManager({ userStorage });
 
     return {
         userStorage,
@@ -102,6 +108,9 @@ export function createManagers(adapters) {
         voice,
         microphoneAccess,
         onboarding,
-        board
+        board,
+        copyCamera,
+        cardIndex,
+        seatArt
     };
 }

@@ -1,6 +1,18 @@
 import { createManagers } from './createManagers';
 import { DOWNLOAD_DIRECTORY, USER_DIRECTORY } from 'Constants/storage';
 
+/** These load after the settings, which the game reads, and before the print queue, which reads the printer. */
+const CONCURRENTLY_LOADED_MANAGERS = [
+    'game',
+    'seatArt',
+    'customTokens',
+    'artworks',
+    'printer',
+    'chaosDraft',
+    'voice',
+    'onboarding'
+];
+
 async function createDirectories(files, userStorage) {
     try {
         await files.createDirectory(USER_DIRECTORY);
@@ -13,22 +25,19 @@ async function createDirectories(files, userStorage) {
 /** Builds the managers and loads the player's data. Resolves with the value of AppContext. */
 export async function startApp(adapters) {
     const managers = createManagers(adapters);
-    const { userStorage, settings, game, customTokens, artworks, printer, printQueue, chaosDraft, voice, onboarding } =
-        managers;
+    const { userStorage, settings, printQueue, microphoneAccess } = managers;
 
     await createDirectories(adapters.files, userStorage);
     await settings.loadState();
-    await Promise.all(
-        [game, customTokens, artworks, printer, chaosDraft, voice, onboarding].map((manager) => manager.loadState())
-    );
+    await Promise.all(CONCURRENTLY_LOADED_MANAGERS.map((name) => managers[name].loadState()));
     await printQueue.loadState();
 
-    managers.microphoneAccess.loadState();
+    microphoneAccess.loadState();
     adapters.appState.addEventListener('change', userStorage.flushDocuments);
     return { adapters, managers };
 }
 
-/** Loads the card index and the image cache. It runs after the board has drawn, and does not reject. */
-export function loadDownloadedData({ catalog, images }) {
-    return Promise.all([catalog.loadState(), images.loadState()]);
+/** The work that runs after the board has drawn. It does not reject. */
+export function finishStartup({ catalog, images, copyCamera }) {
+    return Promise.all([catalog.loadState(), images.loadState(), copyCamera.removeOrphanedPhotos()]);
 }

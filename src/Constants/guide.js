@@ -16,7 +16,7 @@ export const COMMAND_EXAMPLES = {
         tokenIndex: 'token index',
         cardIndex: 'card index',
         favorites: 'favorites',
-        dice: 'dice',
+        dice: 'roll a die',
         payphone: 'calling Mister Vig',
         camera: 'copy camera',
         gameModes: 'game modes',

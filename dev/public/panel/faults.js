@@ -15,6 +15,7 @@ export const FAULTS = {
     'Storage full': ({ fileSystem }, isOn) => Object.assign(fileSystem.faults, { isDiskFull: isOn }),
     'Microphone denied': denyPermission('microphone'),
     'Camera denied': denyPermission('camera'),
+    'No camera': ({ visionCamera }, isOn) => Object.assign(visionCamera.faults, { isMissing: isOn }),
     'Bluetooth denied': denyPermission('bluetooth'),
     'Local network denied': setPrinterFault('isLocalNetworkDenied'),
     'Bluetooth off': setPrinterFault('isBluetoothOff'),

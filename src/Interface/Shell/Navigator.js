@@ -2,7 +2,7 @@ import { DarkTheme, NavigationContainer, StackActions, useNavigationContainerRef
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 
 import { useAdapters, useManagers } from 'App/AppContext';
-import { loadDownloadedData } from 'App/startApp';
+import { finishStartup } from 'App/startApp';
 import * as Pages from 'Interface/Pages';
 import { colors } from 'res/themes';
 
@@ -24,7 +24,7 @@ export function Navigator() {
             closeAllPages: () => container.canGoBack() && container.dispatch(StackActions.popToTop())
         });
         screen.hideLaunchScreen();
-        requestAnimationFrame(() => loadDownloadedData(managers));
+        requestAnimationFrame(() => finishStartup(managers));
     }
 
     return (
