@@ -1,6 +1,8 @@
 import { createDeckActions } from './Mode/createDeckActions';
 import { createTreacheryActions } from './Mode/createTreacheryActions';
+import { MODE_PAGE_NAMES } from 'Constants/modes';
 import { createArchenemySetup } from 'Domain/Modes/archenemy';
+import { getEventMode } from 'Domain/Modes/modeEvents';
 import { requiresCardData } from 'Domain/Modes/modeState';
 import { createPlanechaseSetup } from 'Domain/Modes/planechase';
 import { createTreacherySetup } from 'Domain/Modes/treachery';
@@ -41,5 +43,12 @@ export function createModeManager(dependencies) {
         return true;
     }
 
-    return { startGame, ...deckActions, ...treacheryActions };
+    /** Runs a deck action that the player spoke, unless the game is in another mode. Returns the action's page name. */
+    function runSpokenAction(actionName) {
+        const mode = getEventMode({ kind: actionName });
+        if (game.store.getState().game.mode === mode) deckActions[actionName]();
+        return MODE_PAGE_NAMES[mode];
+    }
+
+    return { startGame, runSpokenAction, ...deckActions, ...treacheryActions };
 }

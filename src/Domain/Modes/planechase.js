@@ -55,7 +55,7 @@ export function pickPlanarDieFace(random) {
 }
 
 export function rollPlanarDie(state, { dieFace }) {
-    return { ...state, rollCount: state.rollCount + 1, dieFace };
+    return isPlaneswalkDue(state) ? state : { ...state, rollCount: state.rollCount + 1, dieFace };
 }
 
 export function resetPlanarDie(state) {

@@ -15,7 +15,7 @@ export const ROLE_COUNTS = {
 
 /** By role. Each id is a key of res/langs/en/identities.json. */
 export const IDENTITY_IDS = {
-    leader: ['harvestQueen', 'ironRegent', 'scholarPrince', 'merchantDoge', 'arenaEmpress', 'undyingTsar'],
+    leader: ['harvestQueen', 'ironRegent', 'scholarPrince', 'merchantDuke', 'arenaEmpress', 'undyingTsar'],
     guardian: ['gateCaptain', 'courtPhysician', 'swornDuelist', 'sealKeeper', 'royalFalconer', 'cryptChaplain'],
     assassin: ['rooftopArcher', 'banquetPoisoner', 'palaceLocksmith', 'riotSpeaker', 'bellSilencer', 'contractBroker'],
     traitor: [
@@ -31,7 +31,7 @@ export const IDENTITY_IDS = {
 export const ROLES = Object.keys(IDENTITY_IDS);
 
 /** Only Leaders have one, since a life total is public. */
-const LIFE_BONUSES = { harvestQueen: 15, ironRegent: 10, scholarPrince: 5, merchantDoge: 5, arenaEmpress: 10 };
+const LIFE_BONUSES = { harvestQueen: 15, ironRegent: 10, scholarPrince: 5, merchantDuke: 5, arenaEmpress: 10 };
 
 /**
  * `identities` is indexed by seat. `identityId` is null in a game of roles only. `isDelivered` is true once the

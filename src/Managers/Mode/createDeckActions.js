@@ -31,7 +31,7 @@ export function createDeckActions({ adapters, game, notices, catalog, images }) 
 
     function rollPlanarDie() {
         const dieFace = pickPlanarDieFace(adapters.random);
-        game.dispatchEvent({ kind: 'rollPlanarDie', payload: { dieFace } });
+        if (!game.dispatchEvent({ kind: 'rollPlanarDie', payload: { dieFace } })) return;
         announceResult(i18n.t(`planechase.dieFaces.${dieFace}`));
     }
 

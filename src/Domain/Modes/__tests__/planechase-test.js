@@ -61,6 +61,12 @@ it('keeps the rising roll cost across a planeswalk', () => {
     expect(changePlane(state).rollCount).toBe(2);
 });
 
+it('ignores a roll while a planeswalk is due', () => {
+    const state = rollPlanarDie(createState(), { dieFace: 'planeswalk' });
+
+    expect(rollPlanarDie(state, { dieFace: 'blank' })).toBe(state);
+});
+
 it('makes the first roll of a new turn free', () => {
     expect(resetPlanarDie(rollPlanarDie(createState(), { dieFace: 'chaos' }))).toEqual(createState());
 });

@@ -27,7 +27,7 @@ export function Archenemy() {
                     {t('archenemy.status', { seatNumber: archenemyIndex + 1 })}
                 </Text>
                 <Text variant='caption' color='textSecondary'>
-                    {t('archenemy.deckCount', { cardCount: deck.length })}
+                    {t('archenemy.deckCount', { count: ongoingSchemes.length, cardCount: deck.length })}
                 </Text>
             </View>
             <Button

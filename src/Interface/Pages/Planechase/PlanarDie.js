@@ -1,9 +1,11 @@
 import { useEffect, useRef } from 'react';
+import { View } from 'react-native';
 import Animated, { Easing, useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 
-import styles, { DIE_SIZE } from './style';
+import styles from './style';
 import { splitManaText } from 'Domain/Printing/manaSymbols';
-import { DieShape, Text } from 'Interface/Components';
+import { Text } from 'Interface/Components';
+import { AccentGradient } from 'Interface/Primitives';
 
 const ROLL_TIMING = { duration: 600, easing: Easing.out(Easing.cubic) };
 const PEAK_SCALE_GAIN = 0.35;
@@ -36,9 +38,14 @@ export function PlanarDie({ dieFace, rollCount }) {
     const rollStyle = useRollStyle(rollCount);
     return (
         <Animated.View aria-hidden style={[styles.die, rollStyle]}>
-            <DieShape sideCount={6} valueText='' size={DIE_SIZE} />
-            <Text color='textOnAccent' allowFontScaling={false} style={styles.dieSymbol}>
-                {FACE_ICONS[dieFace]}
+            <AccentGradient />
+            <View style={styles.dieFace} />
+            <Text
+                color='textOnAccent'
+                allowFontScaling={false}
+                style={[styles.dieSymbol, dieFace === null && styles.idleSymbol]}
+            >
+                {FACE_ICONS[dieFace ?? 'planeswalk']}
             </Text>
         </Animated.View>
     );

@@ -1,11 +1,12 @@
 import { useTranslation } from 'react-i18next';
 
+import { CurrentPlane } from './CurrentPlane';
 import { DieStatus } from './DieStatus';
 import { useManagers } from 'App/AppContext';
-import { isChaosAbility, isPlaneswalkDue } from 'Domain/Modes/planechase';
+import { isPlaneswalkDue } from 'Domain/Modes/planechase';
 import { ButtonRow } from 'Interface/Components';
 import { useModeState } from 'Interface/hooks/useModeState';
-import { ModeCard, ModeIntro, ModePage } from 'Interface/Widgets';
+import { ModeIntro, ModePage } from 'Interface/Widgets';
 
 export function Planechase() {
     const { t } = useTranslation();
@@ -36,13 +37,8 @@ export function Planechase() {
     );
 
     return (
-        <ModePage isWide mode='planechase' footer={footer}>
-            <ModeCard
-                mode='planechase'
-                cardId={currentCard.cardId}
-                name={currentCard.name}
-                isHighlighted={(paragraph) => dieFace === 'chaos' && isChaosAbility(paragraph)}
-            />
+        <ModePage isWide isScrollable={false} mode='planechase' footer={footer}>
+            <CurrentPlane cardId={currentCard.cardId} name={currentCard.name} isChaos={dieFace === 'chaos'} />
         </ModePage>
     );
 }

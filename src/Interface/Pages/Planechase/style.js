@@ -1,19 +1,29 @@
 import { StyleSheet } from 'react-native';
 
+import { applyOpacity, colors, radii, sizes } from 'res/themes';
 import { MANA_FONT } from 'res/themes/prints';
 
-export const DIE_SIZE = 72;
+const DIE_SIZE = 58;
 
 export default StyleSheet.create({
-    status: { flexDirection: 'row', alignItems: 'center', gap: 8, marginLeft: -6, marginVertical: -6 },
+    content: { paddingHorizontal: sizes.pagePadding, paddingBottom: 4 },
+    status: { flexDirection: 'row', alignItems: 'center', gap: 12 },
     statusTexts: { flex: 1 },
     newTurnButton: { paddingHorizontal: 0 },
-    die: { alignItems: 'center', justifyContent: 'center' },
-    dieSymbol: {
+    die: {
+        width: DIE_SIZE,
+        height: DIE_SIZE,
+        alignItems: 'center',
+        justifyContent: 'center',
+        overflow: 'hidden',
+        borderRadius: 14
+    },
+    dieFace: {
         position: 'absolute',
-        fontFamily: MANA_FONT,
-        fontSize: DIE_SIZE * 0.44,
-        lineHeight: DIE_SIZE,
-        includeFontPadding: false
-    }
+        inset: 3,
+        borderRadius: radii.pill,
+        backgroundColor: applyOpacity(colors.white, 0.35)
+    },
+    dieSymbol: { fontFamily: MANA_FONT, fontSize: DIE_SIZE * 0.6, lineHeight: DIE_SIZE, includeFontPadding: false },
+    idleSymbol: { opacity: 0.2 }
 });

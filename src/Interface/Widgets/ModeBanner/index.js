@@ -28,7 +28,7 @@ function Gradient({ palette }) {
 }
 
 /** The name and summary of `mode` on its color. `badge` replaces the player range. */
-export function ModeBanner({ mode, badge }) {
+export function ModeBanner({ mode, badge, hasName = true }) {
     const { t } = useTranslation();
     const palette = modePalettes[mode];
     const LucideIcon = MODE_ICONS[mode];
@@ -48,8 +48,8 @@ export function ModeBanner({ mode, badge }) {
                         {t(`modes.playerRanges.${mode}`)}
                     </Text>
                 )}
-                <Text variant='title'>{t(`modes.names.${mode}`)}</Text>
-                <Text variant='caption'>{t(`modes.summaries.${mode}`)}</Text>
+                {hasName && <Text variant='title'>{t(`modes.names.${mode}`)}</Text>}
+                <Text variant={hasName ? 'caption' : 'heading'}>{t(`modes.summaries.${mode}`)}</Text>
             </View>
             <View aria-hidden style={[styles.emblem, { backgroundColor: palette.dark }]}>
                 {RING_DIAMETERS.map((diameter) => (

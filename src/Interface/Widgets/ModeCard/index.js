@@ -8,7 +8,7 @@ import styles from './style';
 import { UprightImage } from './UprightImage';
 import { PrintProgress } from '../PrintProgress';
 import { useManagers } from 'App/AppContext';
-import { Banner, Button, Panel, Text } from 'Interface/Components';
+import { Banner, IconButton, Panel, Text } from 'Interface/Components';
 import { useCard } from 'Interface/hooks/useCard';
 import { useLayoutSize } from 'Interface/hooks/useLayoutSize';
 
@@ -29,11 +29,10 @@ function CardDetails({ name, card, isMissing, isHighlighted }) {
                         {card?.faces[0].typeLine}
                     </Text>
                 </View>
-                <Button
-                    variant='secondary'
+                <IconButton
                     icon={Printer}
-                    label={t('modes.card.print')}
-                    aria-label={t('modes.card.printLabel', { name })}
+                    size={22}
+                    label={t('modes.card.printLabel', { name })}
                     isDisabled={!card}
                     onPress={() => setRequestId(printQueue.printCard(card, { artwork: card.artworks[0] }))}
                     style={styles.printButton}

@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 
-import { colors, radii, sizes } from 'res/themes';
+import { colors, radii } from 'res/themes';
 
 const MIN_DETAILS_WIDTH = 300;
 
@@ -12,7 +12,7 @@ export default StyleSheet.create({
     details: { flexGrow: 1, flexShrink: 1, flexBasis: MIN_DETAILS_WIDTH, gap: 16 },
     heading: { flexDirection: 'row', alignItems: 'center', gap: 12 },
     headingTexts: { flex: 1 },
-    printButton: { minHeight: sizes.touchTarget },
+    printButton: { borderRadius: radii.button, borderWidth: 1, borderColor: colors.accentStart },
     paragraphs: { marginHorizontal: -8, marginVertical: -4 },
     paragraph: {
         paddingHorizontal: 7,

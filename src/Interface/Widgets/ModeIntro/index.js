@@ -24,7 +24,7 @@ export function ModeIntro({ mode }) {
     }
     return (
         <Page title={title} footer={<Button label={t('modes.setUp')} onPress={openSetup} />}>
-            <ModeBanner mode={mode} />
+            <ModeBanner mode={mode} hasName={false} />
             <Section title={t('modes.howToPlay')}>
                 <ModeRules mode={mode} />
             </Section>
