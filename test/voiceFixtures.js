@@ -6,7 +6,7 @@ import { buildVocabulary } from 'Domain/Voice/vocabulary';
 
 /** The id of a creature token is its stats and name, such as '2/2 Zombie'. Any other id is the name. */
 function createToken(id, makerCount, { colors = '', keywords = [], kind = 'artifact', isCustom = false } = {}) {
-    const [, power = null, toughness = null, name] = /^(?:(\d+)\/(\d+) )?(.+)/.exec(id);
+    const [, power = null, toughness = null, name] = /^(?:([\d*]+)\/([\d*]+) )?(.+)/.exec(id);
     const kinds = [power === null ? kind : 'creature'];
     const face = { name, typeLine: `Token ${kinds[0]} — ${name}`, power, toughness, colors: [...colors], keywords };
     return { id, face, kinds, makerCount, isCustom };
@@ -35,6 +35,9 @@ const TOKENS = [
     createToken('6/6 Wurm', 4, { colors: 'G' }),
     createToken('1/1 Worm', 3, { colors: 'BG' }),
     createToken('10/10 Eldrazi', 3),
+    createToken('2/2 Ooze', 3, { colors: 'G' }),
+    createToken('*/* Ooze', 2, { colors: 'G' }),
+    createToken('5/5 The Void', 1, { colors: 'B' }),
     createToken('0/2 Ornithopter', 1, { keywords: ['Flying'] }),
     createToken('Elspeth, Sun’s Champion Emblem', 1, { kind: 'emblem' }),
     createToken('3/5 Biscuit', 0, { colors: 'G', keywords: ['Reach'], isCustom: true })
@@ -57,6 +60,7 @@ export const CARD_ENTRIES = [
     createCardEntry('Make Mischief', 20000),
     createCardEntry('Gobbling Ooze', 25000),
     createCardEntry('Sol Rang', null),
+    createCardEntry('Void', 21000),
     createCardEntry('Undo', 22000),
     createCardEntry('Treachery', 8000),
     createCardEntry('Ornithopter', 900, { id: 'Ornithopter card' }),

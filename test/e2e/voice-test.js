@@ -11,6 +11,7 @@ import {
     holdMicrophone,
     setMicrophonePermission,
     speakPhrase,
+    tapMicrophone,
     typeCommand
 } from './driver/voice';
 
@@ -125,6 +126,14 @@ it('replaces the waiting jobs with the match that is picked from the toast', asy
     await expectVisible(getVoiceToast(app).getByText('2/1 red, haste'));
     await app.openPage('Queue');
     await waitForAssertion(async () => expect(await getJobTitles(app)).toEqual(['Goblin', 'Goblin']));
+});
+
+it('opens a focused text field when the microphone is tapped', async () => {
+    const app = await openApp();
+
+    await tapMicrophone(app);
+
+    await expectVisible(app.page.getByTestId('typed-command').locator('input:focus'));
 });
 
 it('runs a typed command when the microphone permission is blocked', async () => {

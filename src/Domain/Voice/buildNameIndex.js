@@ -16,9 +16,15 @@ import { getCardPopularity, getTokenPopularity } from './Search/popularity';
 /** Every token, and about the 2,000 most played cards. */
 const MIN_COARSE_POPULARITY = 40;
 
+/** A card with several faces goes by its front face, unless that is a single word such as the "Turn" of Turn // Burn. */
+function listPrimaryNames(name) {
+    const [frontName] = name.split(' // ');
+    return frontName !== name && frontName.includes(' ') ? [name, frontName] : [name];
+}
+
 /** Players drop a leading "The" and join the halves of a split card with "and". */
-function listSpokenNames({ name, aliases }) {
-    const names = [name, ...aliases];
+function listAliases({ name, aliases }) {
+    const names = aliases.slice();
     if (name.startsWith('The ')) names.push(name.slice('The '.length));
     if (/^\S+ \/\/ \S+$/.test(name)) names.push(name.replace('//', 'and'));
     return names;
@@ -33,11 +39,13 @@ function listRows(entry) {
     const popularity = getPopularity(entry);
     const flags =
         (entry.kind === 'card' ? ROW_FLAGS.card : 0) + (entry.isSuggestionOnly ? ROW_FLAGS.suggestionOnly : 0);
-    return listSpokenNames(entry).map((name, nameIndex) => ({
+    const primaryNames = listPrimaryNames(entry.name);
+    const aliases = listAliases(entry).filter((alias) => !primaryNames.includes(alias));
+    return primaryNames.concat(aliases).map((name, nameIndex) => ({
         id: entry.id,
         name,
         popularity,
-        flags: flags + (nameIndex > 0 ? ROW_FLAGS.alias : 0)
+        flags: flags + (nameIndex < primaryNames.length ? 0 : ROW_FLAGS.alias)
     }));
 }
 

@@ -45,7 +45,9 @@ function toCardIntent(cardMatch, target) {
 /** Returns the Phrasings of the card in "tokens for <card>", or null for any other hypothesis. */
 function findTokenMakerPhrasings(phrasings) {
     const match = phrasings.map(({ text }) => MADE_TOKENS_PATTERN.exec(text)).find(Boolean);
-    return match ? listPhrasings(match[1]).map((phrasing) => ({ ...phrasing, isCardPreferred: true })) : null;
+    return match
+        ? listPhrasings(match[1]).map((phrasing) => ({ ...phrasing, isCardPreferred: true, isTokenPreferred: false }))
+        : null;
 }
 
 /**

@@ -18,7 +18,7 @@ const NUMBER_FORMAT_RULES = [
     [new RegExp(`\\b(${NUMBER}) (?:x|by|slash|over) (?=${NUMBER}\\b(?! ${NUMBER}\\b))`), '$1 '],
     [new RegExp(`^(.+) (?:x|times) (${NUMBER})$`), '$2 $1'],
     [/^x (\d+) /, '$1 '],
-    [/^(\S+) (?:x|more|copies of|copy of) /, '$1 ']
+    [/^(?!x )(\S+) (?:x(?! x )|more|copies of|copy of) /, '$1 ']
 ];
 
 function listWords(text) {

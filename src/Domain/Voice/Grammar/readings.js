@@ -13,6 +13,8 @@ import { findAmountBeforeNumber, listAmounts } from './amounts';
  * @property {boolean} [isDescription] Words were taken as attributes, so only a token can match.
  */
 
+export const VARIABLE_STATS = '*/*';
+
 const COLORS_BY_WORD = new Map(
     Object.entries({ white: ['W'], blue: ['U'], black: ['B'], red: ['R'], green: ['G'], colorless: [], colourless: [] })
 );
@@ -34,7 +36,7 @@ function findKeyword(word, knownKeywords) {
     return knownKeywords.has(word) ? word : KEYWORD_BY_SLANG.get(word.replace(/s$/, ''));
 }
 
-/** Moves color words and keywords out of `reading.words`. Recognizers split keywords, as in "life link". */
+/** Moves colors, keywords and "X/X" out of `reading.words`. Recognizers split keywords, as in "life link". */
 function extractAttributes(reading, knownKeywords) {
     const attributes = { words: [], colors: null, keywords: [], isDescription: true };
     for (let index = 0; index < reading.words.length; index++) {
@@ -45,6 +47,9 @@ function extractAttributes(reading, knownKeywords) {
             attributes.keywords.push(keyword);
         } else if (knownKeywords.has(wordPair)) {
             attributes.keywords.push(wordPair);
+            index++;
+        } else if (wordPair === 'xx' || wordPair === 'starstar') {
+            attributes.stats = VARIABLE_STATS;
             index++;
         } else if (COLORS_BY_WORD.has(word)) {
             attributes.colors = [...(attributes.colors ?? []), ...COLORS_BY_WORD.get(word)];

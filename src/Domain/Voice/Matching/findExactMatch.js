@@ -1,4 +1,4 @@
-import { isVerbatimName, listExactReadings, listNameForms, readAsName } from '../Grammar/readings';
+import { isVerbatimName, listExactReadings, listNameForms, readAsName, VARIABLE_STATS } from '../Grammar/readings';
 import { removeSpaces, spellDigits } from '../Grammar/spokenText';
 import { isTableTalk } from '../Grammar/tableTalk';
 import { filterEntries, satisfiesAttributes } from './attributes';
@@ -60,9 +60,10 @@ function matchReadings(readings, findEntries) {
 /** Table talk prints only when all of it is a card's full name: "Cancel" does, and "five life" does not. */
 function addConfidence(match) {
     const { isForced, text } = match.reading.phrasing;
-    const { isAlias, isSuggestionOnly } = match.entries[0];
-    const isRequest = !isTableTalk(text) || match.reading.stats !== null || (isVerbatimName(match.reading) && !isAlias);
-    return { ...match, isConfident: isForced || (isRequest && !isSuggestionOnly) };
+    const printableEntries = match.entries.filter((entry) => !entry.isSuggestionOnly);
+    const isFullName = isVerbatimName(match.reading) && printableEntries.some((entry) => !entry.isAlias);
+    const isRequest = !isTableTalk(text) || match.reading.stats !== null || isFullName;
+    return { ...match, isConfident: isForced || (isRequest && printableEntries.length > 0) };
 }
 
 /** Returns the Match of the first Phrasing that is exactly a name, or null. */
@@ -70,8 +71,16 @@ export function matchExactName(phrasings, vocabulary) {
     return matchReadings(phrasings.map(readAsName), (reading) => findNamedEntries(reading, vocabulary));
 }
 
-function matchExactRequest(phrasings, vocabulary) {
-    const readings = listRankedReadings(phrasings, vocabulary);
+/** No token is a "7/7 Ooze", but the Ooze with variable stats is probably the one that is meant. */
+function matchVariableToken(readings, vocabulary) {
+    const match = matchReadings(
+        readings.filter(({ stats }) => stats !== null),
+        (reading) => findNamedEntries({ ...reading, stats: VARIABLE_STATS }, vocabulary)
+    );
+    return match && { ...match, isConfident: false };
+}
+
+function matchExactRequest(readings, vocabulary) {
     return (
         matchReadings(readings, (reading) => findNamedEntries(reading, vocabulary)) ??
         matchReadings(readings.filter(isSpecific), (reading) => findDescribedEntries(reading, vocabulary))
@@ -80,6 +89,10 @@ function matchExactRequest(phrasings, vocabulary) {
 
 /** Returns the Match of an exact name, else of an exact name or description with numbers and attributes, or null. */
 export function findExactMatch(phrasings, vocabulary) {
-    const match = matchExactName(phrasings, vocabulary) ?? matchExactRequest(phrasings, vocabulary);
-    return match && addConfidence(match);
+    const nameMatch = matchExactName(phrasings, vocabulary);
+    if (nameMatch) return addConfidence(nameMatch);
+
+    const readings = listRankedReadings(phrasings, vocabulary);
+    const requestMatch = matchExactRequest(readings, vocabulary);
+    return requestMatch ? addConfidence(requestMatch) : matchVariableToken(readings, vocabulary);
 }

@@ -4,10 +4,12 @@ const MAX_CANDIDATE_COUNT = 5;
 function getRankKeys(entry, { phrasing, colors }, { tokenById }, pickedTokenIds) {
     const token = tokenById.get(entry.id);
     return [
-        entry.isToken !== phrasing.isCardPreferred,
+        !entry.isSuggestionOnly,
+        entry.isToken ? phrasing.isTokenPreferred : phrasing.isCardPreferred,
+        !entry.isAlias,
+        entry.isToken,
         colors !== null && token?.colors.length === colors.length,
         pickedTokenIds.includes(entry.id),
-        !entry.isAlias,
         token?.makerCount ?? 0
     ];
 }

@@ -62,6 +62,8 @@ describe('names', () => {
         expect(new Set(parseUtterance('sol ring').candidateIds).size).toBe(5);
     });
 
+    it('ranks a full name above the shortened name of a token', () => expectPrint('void', 'Void'));
+
     it('only suggests a suggestion-only card', () => {
         expect(getBestMatch('knight of the hokey pokey')).toMatchObject({
             action: 'suggest',
@@ -139,9 +141,14 @@ describe('descriptions', () => {
         ['colorless soldier', '2/2 Soldier'],
         ['0/0 army', '0/0 Orc Army'],
         ['elspeth emblem', 'Elspeth, Sun’s Champion Emblem'],
+        ['X/X ooze', '*/* Ooze'],
         ['66 worm', '6/6 Wurm'],
         ['2/2 white night with vigilance', '2/2 Knight']
     ])('finds "%s" as %s', (text, id) => expectPrint(text, id));
+
+    it('suggests the token with variable stats when no token has the spoken ones', () => {
+        expect(getBestMatch('7/7 ooze')).toMatchObject({ action: 'suggest', id: '*/* Ooze' });
+    });
 
     it.each(['7/7 zombie', '9/9 with lifelink', 'red 2/2 zombie'])(
         'does not print "%s", which no token matches',

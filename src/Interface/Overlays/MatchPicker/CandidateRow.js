@@ -3,14 +3,13 @@ import Printer from 'lucide-react-native/icons/printer';
 import { View } from 'react-native';
 
 import styles from './style';
-import { Icon, Text } from 'Interface/Components';
-import { describeToken } from 'Interface/format/describeToken';
+import { Icon, ManaText, Text } from 'Interface/Components';
 import { Touchable } from 'Interface/Primitives';
 import { CardImage } from 'Interface/Widgets';
 
 const THUMBNAIL_WIDTH = 42;
 
-export function CandidateRow({ card, isCurrent, onPress }) {
+export function CandidateRow({ card, description, isCurrent, onPress }) {
     const [face] = card.faces;
     return (
         <Touchable
@@ -26,9 +25,9 @@ export function CandidateRow({ card, isCurrent, onPress }) {
                 <Text variant='strong' numberOfLines={1}>
                     {card.name}
                 </Text>
-                <Text variant='caption' color='textSecondary' numberOfLines={1}>
-                    {card.kind === 'card' ? face.typeLine : describeToken(face)}
-                </Text>
+                <ManaText variant='caption' color='textSecondary' numberOfLines={2}>
+                    {description}
+                </ManaText>
             </View>
             <Icon icon={isCurrent ? Check : Printer} size={20} color={isCurrent ? 'highlight' : 'link'} />
         </Touchable>

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { CandidateRow } from './CandidateRow';
+import { describeCandidate } from './describeCandidate';
 import styles from './style';
 import { Button, Dialog } from 'Interface/Components';
 
@@ -24,6 +25,7 @@ export function MatchPicker({ candidates, heardText, quantity, currentCardId, on
                     <CandidateRow
                         key={card.id}
                         card={card}
+                        description={describeCandidate(card, candidates)}
                         isCurrent={card.id === currentCardId}
                         onPress={() => onClose(card)}
                     />
