@@ -12,11 +12,10 @@ import { ArtworkOverview } from './ArtworkOverview';
 import { ArtworkPager } from './ArtworkPager';
 import { FavoriteHeart } from './FavoriteHeart';
 import { getPagerLayout, getSlideIndex } from './pagerLayout';
-import { PrintControls } from './PrintControls';
 import { useTokenArtworks } from './useTokenArtworks';
 import { useManagers } from 'App/AppContext';
 import { IconButton, Page } from 'Interface/Components';
-import { PrintProgress } from 'Interface/Widgets';
+import { PrintControls, PrintProgress } from 'Interface/Widgets';
 
 const MIN_OVERVIEW_ARTWORK_COUNT = 4;
 

@@ -56,6 +56,5 @@ export default StyleSheet.create({
         borderColor: colors.favorite,
         backgroundColor: applyOpacity(colors.favorite, 0.16)
     },
-    heart: { width: HEART_SIZE, height: HEART_SIZE, alignItems: 'center', justifyContent: 'center' },
-    printRow: { flexDirection: 'row', gap: 12 }
+    heart: { width: HEART_SIZE, height: HEART_SIZE, alignItems: 'center', justifyContent: 'center' }
 });

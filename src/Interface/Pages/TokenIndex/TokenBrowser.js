@@ -5,11 +5,11 @@ import { Keyboard, ScrollView, View } from 'react-native';
 import { DealSettings } from './DealSettings';
 import { MissingDataNotice } from './MissingDataNotice';
 import styles from './style';
-import { TokenTile } from './TokenTile';
 import { useTokenIndex } from './useTokenIndex';
 import { useManagers } from 'App/AppContext';
 import { TOKEN_KINDS } from 'Domain/Cards/tokenKinds';
 import { Button, CardGrid, Chip, EmptyState, SearchField, Text } from 'Interface/Components';
+import { TokenTile } from 'Interface/Widgets';
 
 function KindChips({ selectedKind, onChange }) {
     const { t } = useTranslation();

@@ -10,7 +10,5 @@ export default StyleSheet.create({
     dealMode: { gap: 6 },
     inlineSettings: { flexDirection: 'row', justifyContent: 'space-between', gap: 32, paddingBottom: 16 },
     inlineSetting: { flex: 1, maxWidth: 360 },
-    resultCount: { paddingBottom: 10 },
-    tileName: { marginTop: 7, lineHeight: 18 },
-    tileCaption: { fontSize: 13, lineHeight: 17 }
+    resultCount: { paddingBottom: 10 }
 });

@@ -1,12 +1,12 @@
 import { memo } from 'react';
 
 import styles from './style';
+import { TokenImage } from '../TokenImage';
 import { useManagers } from 'App/AppContext';
 import { Text } from 'Interface/Components';
 import { describeToken } from 'Interface/format/describeToken';
 import { useCard } from 'Interface/hooks/useCard';
 import { Touchable } from 'Interface/Primitives';
-import { TokenImage } from 'Interface/Widgets';
 
 function Tile({ token, artist, artworkId, thumbnail, width }) {
     const { navigation } = useManagers();
@@ -19,14 +19,14 @@ function Tile({ token, artist, artworkId, thumbnail, width }) {
             onPress={() => navigation.openPage('TokenDetail', { tokenId: token.id, artworkId })}
         >
             <TokenImage isCustom={token.isCustom} face={token.face} source={thumbnail} width={width} />
-            <Text variant='captionStrong' numberOfLines={2} style={styles.tileName}>
+            <Text variant='captionStrong' numberOfLines={2} style={styles.name}>
                 {token.face.name}
             </Text>
-            <Text variant='caption' color='textSecondary' numberOfLines={2} style={styles.tileCaption}>
+            <Text variant='caption' color='textSecondary' numberOfLines={2} style={styles.caption}>
                 {description}
             </Text>
             {Boolean(artist) && (
-                <Text variant='caption' color='highlight' numberOfLines={1} style={styles.tileCaption}>
+                <Text variant='caption' color='highlight' numberOfLines={1} style={styles.caption}>
                     {artist}
                 </Text>
             )}

@@ -12,7 +12,7 @@ export function PrintControls({ onPrint }) {
     const [quantity, setQuantity] = useState(1);
 
     return (
-        <View style={styles.printRow}>
+        <View style={styles.row}>
             <Stepper
                 label={t('tokens.detail.quantity')}
                 value={quantity}
@@ -24,7 +24,7 @@ export function PrintControls({ onPrint }) {
                 icon={Printer}
                 label={t('tokens.detail.print', { count: quantity })}
                 onPress={() => onPrint(quantity)}
-                style={styles.fill}
+                style={styles.button}
             />
         </View>
     );
