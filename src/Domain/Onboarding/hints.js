@@ -1,7 +1,7 @@
 /** The gesture types that retire the hint of each Guide topic. Hints appear in this order. */
 const GESTURE_TYPES_BY_TOPIC = {
     life: ['lifeTap', 'lifeHold'],
-    damage: ['damageDrag'],
+    damage: ['stripCommit'],
     printing: ['microphoneRelease', 'microphoneTap'],
     counters: ['glyph'],
     undo: ['dialUndo'],

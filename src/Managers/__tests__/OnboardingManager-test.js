@@ -14,10 +14,10 @@ it('requests no permission at launch', async () => {
 it('skips the hint of a board gesture that was used before its turn', async () => {
     const app = await createTestApp();
 
-    app.managers.board.performGesture({ type: 'damageDrag' });
-    app.managers.onboarding.recordGesture('lifeTap');
+    app.managers.board.performGesture({ type: 'twoFingerSwipe' });
+    ['lifeTap', 'stripCommit', 'microphoneTap', 'glyph', 'dialUndo'].forEach(app.managers.onboarding.recordGesture);
 
-    expect(readHintTopic(app)).toBe('printing');
+    expect(readHintTopic(app)).toBeNull();
 });
 
 it('keeps a hint retired after a restart', async () => {

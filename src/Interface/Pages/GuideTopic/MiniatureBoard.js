@@ -22,7 +22,7 @@ function DamageStrip() {
         <G transform='translate(172 100)'>
             <Rect width={138} height={56} rx={10} fill={seatColors[0].middle} />
             {STRIP_AMOUNTS.map((amount, index) => (
-                <SvgText key={amount} x={20 + index * 23.5} y={38} fontSize={18} {...NUMERAL_PROPS}>
+                <SvgText key={amount} x={20 + index * 23.5} y={24} fontSize={18} {...NUMERAL_PROPS}>
                     {amount}
                 </SvgText>
             ))}

@@ -21,8 +21,8 @@ function createDialTurn(direction) {
 export const DEMONSTRATIONS = {
     life: { tap: { paths: [createTouch(290, 104)] }, hold: { paths: [createTouch(290, 152)] } },
     damage: {
-        drag: { paths: [parsePath('118,22 200,62 222,104')] },
-        slide: { paths: [parsePath('192,132 286,132')], hasStrip: true }
+        drag: { paths: [parsePath('40,20 206,20')] },
+        slide: { paths: [parsePath('192,143 286,143')], hasStrip: true }
     },
     undo: { undo: { paths: [createDialTurn(-1)] }, redo: { paths: [createDialTurn(1)] } },
     fingers: {
