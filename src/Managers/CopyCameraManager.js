@@ -90,6 +90,7 @@ export function createCopyCameraManager({ adapters, notices, printQueue }) {
         discardPhoto,
         printPhoto,
         setCrop: (crop) => store.setState({ crop }),
+        resetCrop: () => store.setState(({ photo }) => ({ crop: photo.guideCrop })),
         editCrop: () => store.setState({ step: 'crop' }),
         confirmCrop: () => store.setState({ step: 'preview' })
     };

@@ -1,5 +1,7 @@
 import { useImperativeHandle, useRef, useState } from 'react';
 
+import { clamp } from 'Domain/Gestures/geometry';
+
 /** A card in the guide then has more pixels than the widest print has dots. */
 const MAX_PHOTO_SIDE_PX = 1920;
 const JPEG_QUALITY_PERCENT = 90;
@@ -68,8 +70,8 @@ export function createCameraAdapter({ Camera, CommonResolutions, getDefaultCamer
                 resizeMode='cover'
                 // Android's default SurfaceView ignores rounded corners and page transitions.
                 implementationMode='compatible'
-                // CameraX rejects a zoom request while the camera is closed.
-                zoom={isRunning ? Math.min(ZOOM_FACTOR, device.maxZoom) : undefined}
+                // Android rejects a zoom request while the camera is closed, and reports an unknown maxZoom as 0.
+                zoom={isRunning ? clamp(device.maxZoom, 1, ZOOM_FACTOR) : undefined}
                 enableNativeTapToFocusGesture={device.supportsFocusMetering}
                 onStarted={() => reportRunning(true)}
                 onStopped={() => reportRunning(false)}

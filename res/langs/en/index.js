@@ -13,6 +13,7 @@ import guide from './guide.json';
 import identities from './identities.json';
 import modes from './modes.json';
 import onboarding from './onboarding.json';
+import payphone from './payphone.json';
 import planechase from './planechase.json';
 import printer from './printer.json';
 import prints from './prints.json';
@@ -41,6 +42,7 @@ export default {
     identities,
     modes,
     onboarding,
+    payphone,
     planechase,
     printer,
     prints,
