@@ -1,6 +1,6 @@
 import sharp from 'sharp';
 
-import { runInSkiaScope } from '../skiaScope';
+import { runInSkiaScope } from '../Painting/skiaScope';
 import { nodeGraphics } from 'test/fakes/nodeGraphics';
 
 const EXIF_ROTATE_90 = 6;
