@@ -9,6 +9,7 @@ export { JobActions } from './Overlays/JobActions';
 export { MatchPicker } from './Overlays/MatchPicker';
 export { NewGame } from './Overlays/NewGame';
 export { PrinterModelChoice } from './Overlays/PrinterModelChoice';
+export { SeatArtPicker } from './Overlays/SeatArtPicker';
 export { SeatDetail } from './Overlays/SeatDetail';
 export { SetupChecklist } from './Overlays/SetupChecklist';
 export { TypedCommand } from './Overlays/TypedCommand';

@@ -2,6 +2,7 @@ import about from './about.json';
 import archenemy from './archenemy.json';
 import board from './board.json';
 import camera from './camera.json';
+import cards from './cards.json';
 import catalog from './catalog.json';
 import chaosDraft from './chaosDraft.json';
 import common from './common.json';
@@ -31,6 +32,7 @@ export default {
     archenemy,
     board,
     camera,
+    cards,
     catalog,
     chaosDraft,
     common,

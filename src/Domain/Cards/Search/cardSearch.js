@@ -41,8 +41,8 @@ export function* buildCardSearchIndex(cardList, nameIndex) {
 
 /** Returns the type groups that hold each of `words`, or its singular, as a whole word. */
 function findTypeGroups({ typeGroups, typeWords }, words) {
-    const singularWords = words.map((word) => (typeWords.has(word) ? word : pluralize.singular(word)));
-    if (!singularWords.every((word) => typeWords.has(word))) return [];
+    const singularWords = words.map((word) => [pluralize.singular(word), word].find((form) => typeWords.has(form)));
+    if (singularWords.includes(undefined)) return [];
     const paddedWords = singularWords.map((word) => ` ${word} `);
     return typeGroups.filter(({ key }) => includesAll(key, paddedWords));
 }

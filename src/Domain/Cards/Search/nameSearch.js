@@ -47,6 +47,7 @@ function findRows({ text, offsets }, substring) {
 /** Returns the rank of each row of `nameTable`. `words` is a non-empty result of `splitQuery`. */
 export function rankNames(nameTable, words) {
     const { searchNames, compactNames } = nameTable;
+    const query = words.join(' ');
     const compactQuery = words.join('');
     const wordPrefixes = words.map((word) => ` ${word}`);
     const longestWord = words.reduce((longest, word) => (word.length > longest.length ? word : longest));
@@ -54,7 +55,7 @@ export function rankNames(nameTable, words) {
 
     function rankRow(row) {
         const compactName = compactNames[row];
-        if (compactName === compactQuery) return RANKS.exactName;
+        if (searchNames[row] === query) return RANKS.exactName;
         if (compactName.startsWith(compactQuery)) return RANKS.namePrefix;
         if (!includesAll(compactName, words)) return 0;
         return includesAll(` ${searchNames[row]}`, wordPrefixes) ? RANKS.wordPrefixes : RANKS.substrings;

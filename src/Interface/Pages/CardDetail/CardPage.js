@@ -1,0 +1,77 @@
+import Maximize2 from 'lucide-react-native/icons/maximize-2';
+import { useEffect, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
+
+import { CardPicture } from './CardPicture';
+import { FacePanel } from './FacePanel';
+import { MadeTokens } from './MadeTokens';
+import { PrintingCredit } from './PrintingCredit';
+import { PrintingStrip } from './PrintingStrip';
+import { SeatArtLink } from './SeatArtLink';
+import styles from './style';
+import { useManagers, useManagerState } from 'App/AppContext';
+import { IconButton, Page, SegmentedControl } from 'Interface/Components';
+import { PrintControls, PrintProgress } from 'Interface/Widgets';
+
+const PRINT_PARTS = ['whole', 'art', 'text'];
+
+function PrintFooter({ card, printing, part, onPartChange }) {
+    const { t } = useTranslation();
+    const { printQueue } = useManagers();
+    const [requestId, setRequestId] = useState(null);
+    const printCard = (quantity) => setRequestId(printQueue.printCard(card, { quantity, part, artwork: printing }));
+
+    return (
+        <>
+            {requestId && <PrintProgress requestId={requestId} />}
+            <SegmentedControl
+                label={t('cards.detail.part')}
+                options={PRINT_PARTS.map((value) => ({ value, label: t(`cards.detail.parts.${value}`) }))}
+                value={part}
+                onChange={onPartChange}
+            />
+            <PrintControls onPrint={printCard} />
+        </>
+    );
+}
+
+export function CardPage({ card, printing }) {
+    const { t } = useTranslation();
+    const { navigation } = useManagers();
+    const isTablet = useManagerState('navigation', (state) => state.isTablet);
+    const [part, setPart] = useState('whole');
+    const scrollRef = useRef(null);
+    const openViewer = () => navigation.openOverlay('CardViewer', { card, artwork: printing });
+
+    // Both choices change the picture at the top of the page.
+    useEffect(() => {
+        scrollRef.current.scrollTo({ y: 0 });
+    }, [part, printing.printingId]);
+
+    return (
+        <Page
+            testID='card-detail'
+            title={card.name}
+            actions={<IconButton icon={Maximize2} size={22} label={t('tokens.viewer.open')} onPress={openViewer} />}
+            footer={<PrintFooter card={card} printing={printing} part={part} onPartChange={setPart} />}
+            isScrollable={false}
+            isWide
+        >
+            <ScrollView ref={scrollRef} contentContainerStyle={[styles.content, isTablet && styles.columns]}>
+                <View style={[styles.pictureColumn, isTablet && styles.fill]}>
+                    <CardPicture card={card} printing={printing} part={part} onPress={openViewer} />
+                    <PrintingCredit printing={printing} />
+                </View>
+                <View style={[styles.detailColumn, isTablet && styles.fill]}>
+                    {card.faces.map((face, index) => (
+                        <FacePanel key={index} face={face} />
+                    ))}
+                    <SeatArtLink card={card} printing={printing} />
+                    {card.tokenIds.length > 0 && <MadeTokens tokenIds={card.tokenIds} />}
+                    {card.printings.length > 1 && <PrintingStrip card={card} selectedPrinting={printing} />}
+                </View>
+            </ScrollView>
+        </Page>
+    );
+}
