@@ -50,7 +50,9 @@ export function createCameraAdapter({ Camera, CommonResolutions, getDefaultCamer
             async capturePhoto() {
                 const streamSize = cameraRef.current.preview.previewOutput.currentResolution;
                 const photo = await photoOutput.capturePhoto({ flashMode: 'off' }, {});
-                return { ...(await saveUprightPhoto(photo)), streamSize };
+                const { uri, photoSize } = await saveUprightPhoto(photo);
+                // `currentResolution` is undefined on iOS when the connection has no format description.
+                return { uri, photoSize, streamSize: streamSize ?? photoSize };
             }
         }));
 

@@ -3,6 +3,19 @@ import { requestCreature, selectManaValue } from 'test/e2e/driver/payphone';
 import { forgetPrinter } from 'test/e2e/driver/printer';
 
 const FEED_DELAY = { delayMs: 1200 };
+const LONG_NAME = 'Infernal Spawn of Infernal Spawn of Evil';
+
+function setCreatureName(app, creatureName) {
+    return app.page.evaluate((name) => {
+        const { catalog } = window.preview.managers;
+        const { loadCard } = catalog;
+        catalog.loadCard = (id) =>
+            loadCard(id).then((card) => {
+                card.faces[0].name = name;
+                return card;
+            });
+    }, creatureName);
+}
 
 export default {
     async calls(app, captureScreenshot) {
@@ -19,6 +32,7 @@ export default {
         await captureScreenshot('printing', FEED_DELAY);
         await app.tapButton('Hang up');
         await forgetPrinter(app);
+        await setCreatureName(app, LONG_NAME);
         await requestCreature(app, 16);
         await captureScreenshot('no-printer', FEED_DELAY);
     }

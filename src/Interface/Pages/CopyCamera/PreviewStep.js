@@ -12,9 +12,9 @@ import { fitRect } from 'Domain/Camera/cropGeometry';
 import { Button, ButtonRow, Page, Stepper } from 'Interface/Components';
 import { useLayoutSize } from 'Interface/hooks/useLayoutSize';
 import { PrintPreview, PrintProgress } from 'Interface/Widgets';
-import { sizes } from 'res/themes';
 
 const MAX_PAPER_WIDTH = 520;
+const PAPER_MARGIN = 16;
 
 function PrintControls() {
     const { t } = useTranslation();
@@ -24,18 +24,12 @@ function PrintControls() {
     return (
         <>
             <View style={styles.controlRow}>
-                <View style={styles.fill}>
-                    <Button
-                        variant='secondary'
-                        icon={Crop}
-                        label={t('camera.crop.title')}
-                        onPress={copyCamera.editCrop}
-                    />
-                </View>
+                <Button variant='secondary' icon={Crop} label={t('camera.crop.title')} onPress={copyCamera.editCrop} />
                 <View style={styles.fill}>
                     <Stepper
                         label={t('camera.preview.quantity')}
                         value={quantity}
+                        valueText={t('camera.preview.copyCount', { count: quantity })}
                         min={1}
                         max={MAX_QUANTITY}
                         onChange={setQuantity}
@@ -88,7 +82,7 @@ export function PreviewStep() {
                 {size && (
                     <PrintPreview
                         content={{ type: 'photo', path: photo.path, crop }}
-                        width={Math.min(MAX_PAPER_WIDTH, fitRect(CARD_ASPECT_RATIO, size, sizes.pagePadding).width)}
+                        width={Math.min(MAX_PAPER_WIDTH, fitRect(CARD_ASPECT_RATIO, size, PAPER_MARGIN).width)}
                     />
                 )}
             </ScrollView>

@@ -4,10 +4,9 @@ import { View } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 import Svg, { Circle } from 'react-native-svg';
 
-import { GradientFill } from './GradientFill';
 import styles from './style';
 import { Icon, Text } from 'Interface/Components';
-import { Touchable } from 'Interface/Primitives';
+import { GradientFill, Touchable } from 'Interface/Primitives';
 import { durations } from 'res/themes';
 import { payphoneColors, payphoneGradients } from 'res/themes/payphone';
 

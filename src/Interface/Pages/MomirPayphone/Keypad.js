@@ -2,10 +2,9 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { GradientFill } from './GradientFill';
 import styles from './style';
 import { Text } from 'Interface/Components';
-import { Touchable } from 'Interface/Primitives';
+import { GradientFill, Touchable } from 'Interface/Primitives';
 import { payphoneGradients } from 'res/themes/payphone';
 
 const KEY_ROWS = [[1, 2, 3, 4], [5, 6, 7, 8], [9, 10, 11, 12], [13, 14, 15, 16], [0]];

@@ -3,12 +3,12 @@ import { ScrollView, useWindowDimensions, View } from 'react-native';
 
 import { CreatureTray } from './CreatureTray';
 import { Display } from './Display';
-import { GradientFill } from './GradientFill';
 import { Handset } from './Handset';
 import { Keypad } from './Keypad';
 import styles from './style';
 import { usePayphone } from './usePayphone';
 import { Text } from 'Interface/Components';
+import { GradientFill } from 'Interface/Primitives';
 import { payphoneGradients } from 'res/themes/payphone';
 
 const MIN_TWO_COLUMN_WIDTH = 720;
@@ -32,7 +32,7 @@ export function Payphone() {
     return (
         <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
             <View style={[styles.housing, hasTwoColumns && styles.wideHousing]}>
-                <GradientFill stopColors={payphoneGradients.steel} isDiagonal />
+                <GradientFill stopColors={payphoneGradients.steel} end={{ x: 1, y: 1 }} />
                 <View aria-hidden style={styles.brandRow}>
                     <Screw />
                     <Text variant='label' maxFontSizeMultiplier={1} style={styles.brand}>

@@ -76,6 +76,8 @@ export default StyleSheet.create({
         textTransform: 'uppercase',
         color: phosphor,
         textShadowColor: applyOpacity(phosphor, 0.7),
+        // iOS draws no shadow without an offset.
+        textShadowOffset: { width: 0, height: 0 },
         textShadowRadius: 8
     },
     digits: { fontSize: 52, lineHeight: 52, marginBottom: -8 },

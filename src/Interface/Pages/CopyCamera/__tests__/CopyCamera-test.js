@@ -2,7 +2,7 @@ import { createNavigationContainerRef, NavigationContainer } from '@react-naviga
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { CopyCamera } from '..';
+import { CopyCamera } from '../index';
 import { createTestApp } from 'test/createTestApp';
 import { renderInApp } from 'test/renderInApp';
 

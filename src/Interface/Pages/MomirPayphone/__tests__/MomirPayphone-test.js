@@ -1,6 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
-import { MomirPayphone } from '..';
+import { MomirPayphone } from '../index';
 import { MOMIR_MANA_VALUES } from 'Domain/Modes/momir';
 import { createTestApp } from 'test/createTestApp';
 import { renderInApp } from 'test/renderInApp';

@@ -2,8 +2,10 @@ import { useId } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
 
-/** Fills its parent with evenly spaced `stopColors`, from the top or from the top left corner. */
-export function GradientFill({ stopColors, isDiagonal = false }) {
+const DOWNWARD = { x: 0, y: 1 };
+
+/** Fills its parent with evenly spaced `stopColors`, from its top left corner to `end`, in fractions of its size. */
+export function GradientFill({ stopColors, end = DOWNWARD }) {
     const gradientId = useId();
     const stops = stopColors.map((color, index) => (
         <Stop key={index} offset={index / (stopColors.length - 1)} stopColor={color} />
@@ -13,7 +15,7 @@ export function GradientFill({ stopColors, isDiagonal = false }) {
         <View style={StyleSheet.absoluteFill}>
             <Svg width='100%' height='100%' viewBox='0 0 1 1' preserveAspectRatio='none'>
                 <Defs>
-                    <LinearGradient id={gradientId} x1='0' y1='0' x2={isDiagonal ? '1' : '0'} y2='1'>
+                    <LinearGradient id={gradientId} x1='0' y1='0' x2={end.x} y2={end.y}>
                         {stops}
                     </LinearGradient>
                 </Defs>
