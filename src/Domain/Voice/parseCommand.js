@@ -24,6 +24,8 @@ import { MAX_QUANTITY } from 'Constants/cards';
 export const MAX_UTTERANCE_LENGTH = 200;
 
 const MAX_HYPOTHESIS_COUNT = 5;
+/** Stands in for the best card before card data is downloaded, so that "three plants" does not seat three players. */
+const MISSING_CATALOG_SCORE = 0.88;
 const MADE_TOKENS_PATTERN = /^(?:all (?:the )?)?tokens? (?:for|four|4|from|of) (.+)/;
 
 function createUtterance(phrasingsByHypothesis) {
@@ -76,6 +78,7 @@ export function parseCommand(hypotheses, vocabulary, pickedTokenIds = []) {
     const utterance = createUtterance(phrasingsByHypothesis);
     const cardMatch = matchCards(utterance, vocabulary, pickedTokenIds);
     const similarCommand = matchSimilarCommand(utterance, vocabulary);
-    const isCommand = similarCommand !== null && similarCommand.score >= (cardMatch?.score ?? 0);
+    const cardScore = Math.max(cardMatch?.score ?? 0, vocabulary.hasCatalog ? 0 : MISSING_CATALOG_SCORE);
+    const isCommand = similarCommand !== null && similarCommand.score >= cardScore;
     return isCommand ? toCommandIntent(similarCommand) : toCardIntent(cardMatch, 'card');
 }

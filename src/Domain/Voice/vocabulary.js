@@ -9,6 +9,7 @@ import { mapInSteps } from 'Utils/timeSlicing';
 
 /**
  * @typedef {object} Vocabulary Everything that a request can name.
+ * @property {boolean} hasCatalog
  * @property {object} catalogNames This and the next three are opened phrase indexes.
  * @property {object} customNames
  * @property {object} descriptions Token descriptions, such as "2 2 drake with flying".
@@ -70,6 +71,7 @@ export function* buildVocabulary(nameIndex, tokenSummaries) {
     // Scryfall lists "Treasure" and "Food" as keywords of the tokens that make them.
     const keywords = tokens.flatMap((token) => token.keywords).filter((keyword) => !tokenNames.has(keyword));
     return {
+        hasCatalog: nameIndex !== null,
         catalogNames: nameIndex ?? openNameIndex(yield* buildNameIndex([])),
         customNames: openPhraseIndex(yield* buildPhraseIndex(customTokens, (token) => [token])),
         descriptions: openPhraseIndex(yield* buildPhraseIndex(tokens, listDescriptionRows)),

@@ -19,7 +19,7 @@ const PAGE_NAME_BY_COMMAND = {
 const REPEATABLE_COMMANDS = ['rollDie', 'flipCoin', 'printMomirCreature', 'pickFirstPlayer'];
 
 /** Carries out a CommandIntent with its `heardText`, and keeps the last request for "again". */
-export function createCommandRunner({ notices, navigation, game, dice, momir, toasts, refuseCardRequest }) {
+export function createCommandRunner({ notices, navigation, game, dice, momir, modes, toasts, refuseCardRequest }) {
     let repeatLastRequest = null;
 
     function setRepeatAction(repeatRequest) {
@@ -42,7 +42,14 @@ export function createCommandRunner({ notices, navigation, game, dice, momir, to
         return notices.speakFeedback(name);
     }
 
+    function runModeAction({ command }) {
+        navigation.openPage(modes.runSpokenAction(command));
+    }
+
     const handlerByCommand = {
+        drawScheme: runModeAction,
+        changePlane: runModeAction,
+        rollPlanarDie: runModeAction,
         printMomirCreature,
         openNewGame() {
             navigation.openOverlay('NewGame');

@@ -178,13 +178,16 @@ describe('without card data', () => {
         app = await createTestApp();
     });
 
-    it.each(['treasure', 'momir 3'])('answers "%s" with an action that downloads the data', async (text) => {
-        await submitText(app, text);
+    it.each(['treasure', 'three plants', 'momir 3'])(
+        'answers "%s" with an action that downloads the data',
+        async (text) => {
+            await submitText(app, text);
 
-        await getToast(app).actions[0].onPress();
+            await getToast(app).actions[0].onPress();
 
-        expect(app.managers.catalog.store.getState().status).toBe('ready');
-    });
+            expect(app.managers.catalog.store.getState().status).toBe('ready');
+        }
+    );
 
     it('changes the player count', async () => {
         await submitText(app, 'six players');

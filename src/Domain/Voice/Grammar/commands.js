@@ -51,6 +51,9 @@ const COMMAND_DEFINITIONS = [
     { command: 'openQueue', phrases: ['print queue'], synonyms: ['queue'] },
     { command: 'openGuide', phrases: [], synonyms: ['guide'] },
     { command: 'openDice', phrases: [], synonyms: ['roll a die'] },
+    { command: 'drawScheme', phrases: [], synonyms: ['draw a scheme', 'next scheme'] },
+    { command: 'changePlane', phrases: [], synonyms: ['planeswalk', 'plains walk', 'next plane'] },
+    { command: 'rollPlanarDie', phrases: [], synonyms: ['roll the planar die', 'roll the planer die', 'planar die'] },
     { command: 'openNewGame', phrases: ['new game'] },
     {
         command: 'pickFirstPlayer',

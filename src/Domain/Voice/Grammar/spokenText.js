@@ -28,5 +28,7 @@ export function removeSpaces(text) {
 
 /** Applies each `[pattern, replacement]` of `rules` to the result of the previous one. */
 export function applyRules(text, rules) {
-    return rules.reduce((result, rule) => result.replace(rule[0], rule[1]), text);
+    let result = text;
+    for (let index = 0; index < rules.length; index++) result = result.replace(rules[index][0], rules[index][1]);
+    return result;
 }

@@ -22,20 +22,30 @@ function addToBucket(buckets, row) {
     else if (prefix !== '') buckets.set(prefix, [row]);
 }
 
+/** Adds `rowIndex` once to the posting list of each of `ngrams`. Returns the number of distinct n-grams. */
+function addPostings(postings, ngrams, rowIndex) {
+    let distinctCount = 0;
+    for (let index = 0; index < ngrams.length; index++) {
+        const posting = postings.get(ngrams[index]);
+        if (posting === undefined) {
+            postings.set(ngrams[index], { gaps: [rowIndex], lastRowIndex: rowIndex });
+            distinctCount++;
+        } else if (posting.lastRowIndex !== rowIndex) {
+            posting.gaps.push(rowIndex - posting.lastRowIndex);
+            posting.lastRowIndex = rowIndex;
+            distinctCount++;
+        }
+    }
+    return distinctCount;
+}
+
 function appendRow(columns, postings, { id, phrase, popularity, flags }, ngrams) {
-    const rowIndex = columns.ids.length;
-    ngrams.forEach((ngram) => {
-        if (!postings.has(ngram)) postings.set(ngram, { gaps: [], lastRowIndex: 0 });
-        const posting = postings.get(ngram);
-        posting.gaps.push(rowIndex - posting.lastRowIndex);
-        posting.lastRowIndex = rowIndex;
-    });
+    columns.ngramCounts.push(addPostings(postings, ngrams, columns.ids.length));
     columns.ids.push(id);
     columns.texts.push(phrase.text);
     columns.phonemes.push(phrase.phonemes);
     columns.popularities.push(popularity);
     columns.flags.push(flags);
-    columns.ngramCounts.push(ngrams.size);
 }
 
 /**
@@ -61,7 +71,7 @@ export function* buildPhraseIndex(entries, listRows, getPhraseNgrams = getNgrams
         for (let index = 0; index < rows.length; index++) {
             const { phrase } = rows[index];
             const isFirstOfKey = phrase.key !== rows[index - 1]?.phrase.key;
-            appendRow(columns, postings, rows[index], isFirstOfKey ? getPhraseNgrams(phrase) : new Set());
+            appendRow(columns, postings, rows[index], isFirstOfKey ? getPhraseNgrams(phrase) : []);
             if (columns.ids.length % ROWS_PER_STEP === 0) yield;
         }
     }

@@ -41,15 +41,15 @@ const getMannerClasses = createClassifier({
 function addNgrams(ngrams, text, length) {
     const paddedText = `^${text}$`;
     for (let index = 0; index + length <= paddedText.length; index++)
-        ngrams.add(paddedText.slice(index, index + length));
+        ngrams.push(paddedText.slice(index, index + length));
 }
 
 /**
- * Returns the Set of a Phrase's letter trigrams (lowercase) and consonant class trigrams (uppercase). One error can
+ * Returns a Phrase's letter trigrams (lowercase) and consonant class trigrams (uppercase). One error can
  * change every trigram of a short phrase, so it also has bigrams.
  */
 export function getNgrams({ key, phonemes }) {
-    const ngrams = new Set();
+    const ngrams = [];
     const consonantClasses = getConsonantClasses(phonemes);
     addNgrams(ngrams, key, 3);
     addNgrams(ngrams, consonantClasses, 3);
@@ -57,9 +57,9 @@ export function getNgrams({ key, phonemes }) {
     return ngrams;
 }
 
-/** Returns a Set of n-grams that survive more errors than those of getNgrams, and that more phrases share. */
+/** Returns n-grams that survive more errors than those of getNgrams, and that more phrases share. */
 export function getCoarseNgrams({ phonemes }) {
-    const ngrams = new Set();
+    const ngrams = [];
     addNgrams(ngrams, getConsonantClasses(phonemes), 2);
     addNgrams(ngrams, getMannerClasses(phonemes), 3);
     return ngrams;
@@ -72,7 +72,8 @@ export function getCoarseNgrams({ phonemes }) {
 export function poolNgrams(phrases, getPhraseNgrams = getNgrams) {
     const weightByNgram = new Map();
     let totalWeight = 0;
-    for (const ngrams of phrases.map(getPhraseNgrams)) {
+    for (const phrase of phrases) {
+        const ngrams = new Set(getPhraseNgrams(phrase));
         ngrams.forEach((ngram) => weightByNgram.set(ngram, (weightByNgram.get(ngram) ?? 0) + 1));
         totalWeight += ngrams.size;
     }
