@@ -183,7 +183,9 @@ it('opens Settings on a two-finger swipe, and takes touches again afterwards', a
 });
 
 it('opens the token index on a four-finger hold', async () => {
-    await app.touch.pressPoints(await listTopHalfPoints());
+    const points = await listTopHalfPoints();
+
+    await board.sendSimultaneousTouches(app, () => app.touch.pressPoints(points));
 
     await expectVisible(app.page.getByRole('heading', { name: /^Token/ }));
 });

@@ -101,12 +101,31 @@ export async function tapDial(app) {
     await app.touch.tapPoints([ringPoint]);
 }
 
+/**
+ * Gives the touches of `sendTouches` one timestamp, as a phone's UI thread does. The browser renders between
+ * the fingers of one touch event, which on a busy machine spreads them past the multi-finger window.
+ */
+export async function sendSimultaneousTouches({ page }, sendTouches) {
+    const readSystemTime = await page.evaluateHandle(() => {
+        const { now } = Date;
+        const frozenTime = now();
+        Date.now = () => frozenTime;
+        return now;
+    });
+    await sendTouches();
+    await readSystemTime.evaluate((now) => {
+        Date.now = now;
+    });
+}
+
 export async function swipeBoard(app, fingerCount) {
     const { x, y } = await app.page.getByTestId('board').boundingBox();
     const points = Array.from({ length: fingerCount }, (_, index) => ({ x: x + 70, y: y + 80 + index * 50 }));
     const shiftPoints = (offset) => points.map((point) => ({ ...point, x: point.x + offset }));
-    await Promise.all([app.touch.pressPoints(points), app.touch.movePoints(shiftPoints(40))]);
-    await app.touch.movePoints(shiftPoints(160));
+    await sendSimultaneousTouches(app, async () => {
+        await app.touch.pressPoints(points);
+        for (const offset of [40, 160]) await app.touch.movePoints(shiftPoints(offset));
+    });
     // Chromium treats a release in motion as a fling, and then drops the next click.
     await app.page.waitForTimeout(FLING_REST_MS);
     await app.touch.releasePoints();
