@@ -21,6 +21,15 @@ async function openAppWithCardData() {
     return app;
 }
 
+function hasPrefetchedArtwork(app, tokenName) {
+    return app.page.evaluate((name) => {
+        const { cards, images } = window.preview.managers;
+        const { id } = cards.store.getState().tokens.find(({ face }) => face.name === name);
+        const isCached = (artwork) => images.getCachedPath(artwork.images[0].normal) !== null;
+        return cards.loadCard(id).then((card) => card.artworks.some(isCached));
+    }, tokenName);
+}
+
 /** Returns the one-based position of each waiting job's artwork among the artworks of its card. */
 function getQueuedArtworkNumbers(app) {
     return app.page.evaluate(() => {
@@ -62,6 +71,7 @@ it('acceptance 5: a tablet seats "eight players"', async () => {
 
 it('acceptance 6: "treasure" prints one job, which the queue shows as done', async () => {
     const app = await openAppWithCardData();
+    await waitForAssertion(async () => expect(await hasPrefetchedArtwork(app, 'Treasure')).toBe(true));
 
     await speakPhrase(app, 'treasure');
 
