@@ -16,7 +16,7 @@ import {
 } from 'Domain/Game/stats';
 import { Button, Dialog, Section, Stepper, SwitchRow, Text } from 'Interface/Components';
 import { describeStat, formatInteger } from 'Interface/format/describeGame';
-import { SeatBadge, StatIcon } from 'Interface/Widgets';
+import { SeatArtSection, SeatBadge, StatIcon } from 'Interface/Widgets';
 
 function StatStepper({ seatIndex, seat, stat }) {
     const { game } = useManagers();
@@ -147,6 +147,7 @@ export function SeatDetail({ seatIndex, onClose }) {
             <CounterSection seatIndex={seatIndex} seat={seat} />
             <DesignationSwitches seatIndex={seatIndex} seat={seat} />
             <DamageSection seatIndex={seatIndex} seat={seat} />
+            <SeatArtSection seatIndex={seatIndex} />
         </Dialog>
     );
 }

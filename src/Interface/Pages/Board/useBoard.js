@@ -2,6 +2,7 @@ import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useLayoutEffect, useMemo, useState } from 'react';
 
 import { useAdapters, useManagers, useManagerState } from 'App/AppContext';
+import { useStartupCompletion } from 'App/useStartupCompletion';
 import { computeBoardLayout } from 'Domain/Gestures/Layout/boardLayout';
 
 /** `layout` is null until the board has been measured. */
@@ -13,6 +14,7 @@ export function useBoard() {
     const layout = useMemo(() => size && computeBoardLayout(size, playerCount), [size, playerCount]);
 
     useLayoutEffect(() => board.setLayout(layout), [board, layout]);
+    useStartupCompletion(layout !== null);
 
     useFocusEffect(
         useCallback(() => {

@@ -10,6 +10,7 @@ import { getFrameStyle } from '../style';
 import { useManagerState } from 'App/AppContext';
 import { findDefeat } from 'Domain/Game/stats';
 import { computeSeatContentLayout } from 'Domain/Gestures/Layout/seatContentLayout';
+import { SeatArt } from 'Interface/Widgets';
 
 export function Seat({ seatLayout }) {
     const { seatIndex } = seatLayout;
@@ -20,6 +21,7 @@ export function Seat({ seatLayout }) {
     return (
         <View testID={`seat-${seatIndex + 1}`} style={[styles.seat, getFrameStyle(seatLayout)]}>
             <SeatBackground seatLayout={seatLayout} isDefeated={defeat !== null} />
+            {defeat === null && <SeatArt seatIndex={seatIndex} />}
             <LifeTotal seatIndex={seatIndex} life={seat.life} box={contentLayout.life} isDefeated={defeat !== null} />
             <LifeDelta seatIndex={seatIndex} contentLayout={contentLayout} />
             <SeatCaption seatIndex={seatIndex} defeat={defeat} contentLayout={contentLayout} />
