@@ -1,6 +1,5 @@
 import { createTestNetwork } from './cardServer/createTestNetwork';
 import { createBulkFile } from './cardServer/sampleCards';
-import { createFakeDownloader } from './fakes/createFakeDownloader';
 import { createFakeFileSystem } from './fakes/createFakeFileSystem';
 import { createFakeOutputDevices } from './fakes/createFakeOutputDevices';
 import { nodeEventLoop } from './fakes/nodeEventLoop';
@@ -25,8 +24,7 @@ function createImmediateClock() {
 
 /** Starts the catalog and image managers alone. Pass the `entries` of an earlier file system to simulate a restart. */
 export async function createCatalogFixture({ network = createTestNetwork(), entries, platform } = {}) {
-    const fileSystem = createFakeFileSystem({ entries, platform });
-    Object.assign(fileSystem, createFakeDownloader({ fileSystem, platform, fetchUrl: network.fetchUrl }));
+    const fileSystem = createFakeFileSystem({ entries, platform, fetchUrl: network.fetchUrl });
     const files = createFileAdapter(fileSystem);
     const clock = createImmediateClock();
     const adapters = {
@@ -50,7 +48,7 @@ export async function createCatalogFixture({ network = createTestNetwork(), entr
         fileSystem,
         notices,
         wakeLock,
-        restartFixture: () => createCatalogFixture({ network, entries: fileSystem.entries })
+        restartFixture: () => createCatalogFixture({ network, platform, entries: fileSystem.entries })
     };
 }
 

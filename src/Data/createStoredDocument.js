@@ -6,7 +6,8 @@ import { USER_FORMAT_VERSION } from 'Constants/storage';
  * @typedef {object} TextStorage The location of one document.
  * @property {string} name
  * @property {() => Promise<string | null>} readText Resolves null when nothing is stored.
- * @property {(text: string) => Promise<void>} replaceText Atomic: a crash leaves the previous or the new text.
+ * @property {(text: string) => Promise<void>} replaceText A crash leaves the previous or the new text, and a
+ * rejection leaves the previous text.
  * @property {(suffix: string) => Promise<void>} archiveText Moves the stored text to the name plus `suffix`.
  *
  * @typedef {{ kind: 'unreadable' | 'newerVersion' | 'saveFailed', name: string }} StorageProblem

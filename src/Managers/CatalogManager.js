@@ -1,7 +1,12 @@
 import { createStore } from 'zustand/vanilla';
 
 import { createProgressReporter } from './Catalog/createProgressReporter';
-import { findCurrentGeneration, readManifest, removeStaleGenerations } from 'Data/Catalog/catalogGenerations';
+import {
+    findCurrentGeneration,
+    hasUnfinishedGeneration,
+    readManifest,
+    removeStaleGenerations
+} from 'Data/Catalog/catalogGenerations';
 import { downloadCatalog, fetchBulkEntry } from 'Data/Catalog/downloadCatalog';
 import { openCatalog } from 'Data/Catalog/openCatalog';
 import { getDownloadErrorCode } from 'Utils/downloadErrors';
@@ -27,7 +32,7 @@ export function createCatalogManager({ adapters, notices, wakeLock }) {
         isUpToDate: false,
         /** @type {import('./Catalog/createProgressReporter').UpdateProgress | null} */
         update: null,
-        /** A result of getDownloadErrorCode, 'unreadable' (the stored data is damaged) or null. */
+        /** A result of getDownloadErrorCode, 'unreadable' (damaged data), 'interrupted' (a killed update) or null. */
         updateError: null
     }));
     let catalog = null;
@@ -48,6 +53,7 @@ export function createCatalogManager({ adapters, notices, wakeLock }) {
             const directory = await findCurrentGeneration(files);
             if (directory) activateCatalog(await openCatalog(files, directory, await readManifest(files, directory)));
             else store.setState({ status: 'missing' });
+            if (await hasUnfinishedGeneration(files)) store.setState({ updateError: 'interrupted' });
         } catch {
             store.setState({ status: 'missing', updateError: 'unreadable' });
         }

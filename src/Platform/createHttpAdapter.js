@@ -6,6 +6,8 @@ import { createCodedError } from 'Utils/errors';
 const SCRYFALL_URL_PATTERN = /^https:\/\/([a-z0-9-]+\.)*scryfall\.(com|io)\//;
 const HEADERS = { 'User-Agent': `Spellslip/${version}`, Accept: '*/*' };
 const REQUEST_TIMEOUT_MS = 20000;
+// React Native stores and sends cookies unless `withCredentials` is false.
+const AXIOS_CONFIG = { headers: HEADERS, timeout: REQUEST_TIMEOUT_MS, validateStatus: null, withCredentials: false };
 const DEFAULT_RETRY_LIMIT = 3;
 const FIRST_RETRY_DELAY_MS = 500;
 const RATE_LIMIT_DELAY_MS = 30000;
@@ -69,8 +71,8 @@ export function createHttpAdapter(axios, { files, clock }) {
     }
 
     function getBody(url, responseType, options) {
-        const config = { responseType, headers: HEADERS, timeout: REQUEST_TIMEOUT_MS, validateStatus: null };
-        return requestWithRetries(url, options, () => axios.get(url, { ...config, signal: options.signal }));
+        const config = { ...AXIOS_CONFIG, responseType, signal: options.signal };
+        return requestWithRetries(url, options, () => axios.get(url, config));
     }
 
     return {

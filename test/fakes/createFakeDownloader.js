@@ -1,15 +1,21 @@
 import { encodeBase64 } from 'Utils/encoding';
+import { createCodedError } from 'Utils/errors';
 
 /**
  * Implements `downloadFile` and `stopDownload` of @dr.pogodin/react-native-fs on `fetchUrl`. When a transfer fails
  * after its first bytes, Android leaves the partial file and rejects, whereas iOS leaves no file, calls `resumable`
  * and never settles the promise.
  */
-export function createFakeDownloader({ fileSystem, fetchUrl, platform = 'ios' }) {
+export function createFakeDownloader({ fileSystem, fetchUrl }) {
+    const { platform } = fileSystem;
     const abortControllers = [];
 
     async function writeChunks(path, chunks) {
-        await fileSystem.writeFile(path, encodeBase64(new Uint8Array(await new Blob(chunks).arrayBuffer())));
+        const base64 = encodeBase64(new Uint8Array(await new Blob(chunks).arrayBuffer()));
+        await fileSystem.writeFile(path, base64).catch((error) => {
+            // On iOS, NSURLSession writes the file and reports its own error.
+            throw platform === 'ios' ? createCodedError('NSPOSIXErrorDomain:28', 'No space left on device') : error;
+        });
     }
 
     async function transferFile({ fromUrl, toFile, headers, progress, resumable }, jobId) {

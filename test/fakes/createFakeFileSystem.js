@@ -1,34 +1,73 @@
 import { createFakeDownloader } from './createFakeDownloader';
+import { createCodedError } from 'Utils/errors';
 
 const DOCUMENT_DIRECTORY = '/data/files';
 const TEMPORARY_DIRECTORY = '/data/tmp';
 const CAPACITY_BYTES = 8e9;
 const DIRECTORY = null;
 
-function createFileError(code, description, path) {
-    return Object.assign(new Error(`${code}: ${description}, '${path}'`), { code });
-}
+const IOS_NO_SPACE = ['NSCocoaErrorDomain:640', 'There isn’t enough space'];
+const ANDROID_NO_SPACE = ['RNFS', 'write failed: ENOSPC (No space left on device)'];
+
+/** The code and message of each method's rejection on a full disk. Three of them do not name the cause. */
+const DISK_FULL_ERRORS = {
+    ios: {
+        writeFile: ['ENOENT', 'ENOENT: no such file or directory'],
+        appendFile: ['RNFS:0', 'The operation couldn’t be completed. (RNFS error 0.)'],
+        mkdir: IOS_NO_SPACE,
+        moveFile: IOS_NO_SPACE
+    },
+    android: {
+        writeFile: ANDROID_NO_SPACE,
+        appendFile: ANDROID_NO_SPACE,
+        mkdir: ['RNFS', 'Directory could not be created'],
+        moveFile: ANDROID_NO_SPACE
+    }
+};
+
+const getParentPath = (path) => path.slice(0, path.lastIndexOf('/'));
+const getFirstHalf = (sequence) => sequence.slice(0, sequence.length >> 1);
 
 /**
  * An in-memory stand-in for @dr.pogodin/react-native-fs, with the 'base64' encoding only.
  *
+ * Once `faults.mutationLimit` mutations have run, `faults.faultAtLimit` applies. With 'kill', the next mutation is
+ * left half done and later ones have no effect. With 'diskFull', only `unlink` succeeds, and writes are torn.
+ *
  * @param {object} options
- * @param {'ios' | 'android'} [options.platform] iOS refuses to move onto an existing file; Android overwrites it.
+ * @param {'ios' | 'android'} [options.platform] Selects the errors and the behavior of `moveFile`.
  * @param {Map<string, string | null>} [options.entries] A binary string per file path, and null per directory path.
  * @param {(path: string, content: string | null | undefined) => unknown} [options.onChange] Undefined is a removal.
  * @param {typeof fetch} [options.fetchUrl] Performs the requests of `downloadFile`.
  */
 export function createFakeFileSystem({ platform = 'ios', entries = new Map(), onChange = () => {}, fetchUrl } = {}) {
-    /** `mutationLimit` simulates a killed process: the first write past it is torn, and later ones have no effect. */
-    const faults = { isDiskFull: false, mutationLimit: Infinity };
+    const faults = { isDiskFull: false, mutationLimit: Infinity, faultAtLimit: 'kill' };
     let mutationCount = 0;
     entries.set(DOCUMENT_DIRECTORY, DIRECTORY).set(TEMPORARY_DIRECTORY, DIRECTORY);
 
-    const getParentPath = (path) => path.slice(0, path.lastIndexOf('/'));
-    const listTree = (path) => [...entries.keys()].filter((key) => key === path || key.startsWith(`${path}/`));
+    const listDescendants = (path) => [...entries.keys()].filter((key) => key.startsWith(`${path}/`));
+
+    /** @returns {'killedDuring' | 'killedBefore' | 'diskFull' | null} The fault of the next mutation. */
+    function getNextFault() {
+        if (mutationCount < faults.mutationLimit) return faults.isDiskFull ? 'diskFull' : null;
+        if (faults.faultAtLimit === 'diskFull') return 'diskFull';
+        return mutationCount === faults.mutationLimit ? 'killedDuring' : 'killedBefore';
+    }
+
+    /** Counts one mutation, and returns its fault. */
+    function startMutation() {
+        const fault = getNextFault();
+        mutationCount++;
+        return fault;
+    }
+
+    function throwIfFaulty(fault, methodName) {
+        if (fault === 'diskFull') throw createCodedError(...DISK_FULL_ERRORS[platform][methodName]);
+        if (fault) throw createCodedError('EINTR', `The process was killed before ${methodName} returned`);
+    }
 
     function getEntry(path) {
-        if (!entries.has(path)) throw createFileError('ENOENT', 'no such file or directory', path);
+        if (!entries.has(path)) throw createCodedError('ENOENT', `ENOENT: no such file or directory, open '${path}'`);
         return entries.get(path);
     }
 
@@ -38,19 +77,14 @@ export function createFakeFileSystem({ platform = 'ios', entries = new Map(), on
         return onChange(path, content);
     }
 
-    function countMutation(path) {
-        mutationCount++;
-        if (mutationCount > faults.mutationLimit) throw createFileError('EINTR', 'process terminated', path);
-    }
+    const removeEntries = (paths) => Promise.all(paths.map((path) => setEntry(path, undefined)));
 
-    async function writeContent(path, existingContent, base64) {
+    async function writeContent(methodName, path, existingContent, base64) {
         getEntry(getParentPath(path));
         const content = atob(base64);
-        const isTorn = faults.isDiskFull || mutationCount === faults.mutationLimit;
-        if (isTorn) setEntry(path, existingContent + content.slice(0, content.length >> 1));
-        countMutation(path);
-        if (faults.isDiskFull) throw createFileError('ENOSPC', 'No space left on device', path);
-        await setEntry(path, existingContent + content);
+        const fault = startMutation();
+        if (fault !== 'killedBefore') await setEntry(path, existingContent + (fault ? getFirstHalf(content) : content));
+        throwIfFaulty(fault, methodName);
     }
 
     function describeEntry(path) {
@@ -65,23 +99,28 @@ export function createFakeFileSystem({ platform = 'ios', entries = new Map(), on
     }
 
     const fileSystem = {
+        platform,
         entries,
         faults,
+        startMutation,
         getMutationCount: () => mutationCount,
 
         DocumentDirectoryPath: DOCUMENT_DIRECTORY,
         TemporaryDirectoryPath: TEMPORARY_DIRECTORY,
         exists: async (path) => entries.has(path),
         stat: async (path) => describeEntry(path),
-        getFSInfo: async () => ({ totalSpace: CAPACITY_BYTES, freeSpace: faults.isDiskFull ? 0 : CAPACITY_BYTES }),
         readFile: async (path) => btoa(getEntry(path)),
         read: async (path, length, position) => btoa(getEntry(path).slice(position, position + length)),
-        writeFile: (path, base64) => writeContent(path, '', base64),
-        appendFile: (path, base64) => writeContent(path, entries.get(path) ?? '', base64),
+        writeFile: (path, base64) => writeContent('writeFile', path, '', base64),
+        appendFile: (path, base64) => writeContent('appendFile', path, entries.get(path) ?? '', base64),
+
+        async getFSInfo() {
+            return { totalSpace: CAPACITY_BYTES, freeSpace: getNextFault() === 'diskFull' ? 0 : CAPACITY_BYTES };
+        },
 
         async readDir(path) {
             getEntry(path);
-            return listTree(path)
+            return listDescendants(path)
                 .filter((key) => getParentPath(key) === path)
                 .map(describeEntry);
         },
@@ -89,27 +128,31 @@ export function createFakeFileSystem({ platform = 'ios', entries = new Map(), on
         async mkdir(path) {
             if (entries.has(path)) return;
             await fileSystem.mkdir(getParentPath(path));
-            countMutation(path);
-            if (faults.isDiskFull) throw createFileError('ENOSPC', 'No space left on device', path);
+            throwIfFaulty(startMutation(), 'mkdir');
             await setEntry(path, DIRECTORY);
         },
 
         async unlink(path) {
             getEntry(path);
-            countMutation(path);
-            await Promise.all(listTree(path).map((key) => setEntry(key, undefined)));
+            const fault = startMutation();
+            if (fault === 'killedDuring') await removeEntries(getFirstHalf(listDescendants(path).sort().reverse()));
+            if (fault !== 'diskFull') throwIfFaulty(fault, 'unlink');
+            await removeEntries([...listDescendants(path), path]);
         },
 
+        /** iOS refuses an existing destination. Android overwrites it, and copies the file when the rename fails. */
         async moveFile(sourceUri, destinationPath) {
             const sourcePath = sourceUri.replace('file://', '');
             const content = getEntry(sourcePath);
             getEntry(getParentPath(destinationPath));
-            if (content === DIRECTORY) throw createFileError('EISDIR', 'not a file', sourcePath);
+            if (content === DIRECTORY) throw createCodedError('EISDIR', `${sourcePath} is not a file`);
             if (platform === 'ios' && entries.has(destinationPath)) {
-                throw createFileError('ENSCOCOAERRORDOMAIN516', 'an item with the same name exists', destinationPath);
+                throw createCodedError('NSCocoaErrorDomain:516', `${destinationPath} already exists`);
             }
-            countMutation(sourcePath);
-            await Promise.all([setEntry(destinationPath, content), setEntry(sourcePath, undefined)]);
+            const fault = startMutation();
+            if (fault === 'diskFull' && platform === 'android') await setEntry(destinationPath, getFirstHalf(content));
+            throwIfFaulty(fault, 'moveFile');
+            await Promise.all([setEntry(destinationPath, content), removeEntries([sourcePath])]);
         }
     };
 

@@ -9,7 +9,7 @@ import axios, { AxiosError } from 'axios';
 export function createFakeNetwork(sendRequest) {
     const network = {
         isOffline: false,
-        /** Every attempt as `{ url, headers }`, including those made offline. */
+        /** Every attempt as `{ url, method, headers, body }`, including those made offline. */
         requests: [],
         /** An optional `(url, sendRequest) => Response`, through which a test delays, alters or replaces replies. */
         interceptRequest: null,
@@ -18,7 +18,8 @@ export function createFakeNetwork(sendRequest) {
     };
 
     async function fetchUrl(url, init) {
-        network.requests.push({ url, headers: init.headers });
+        const { method = 'GET', headers, body } = init;
+        network.requests.push({ url, method, headers, body });
         if (network.isOffline) throw new TypeError('The Internet connection appears to be offline.');
         const forwardRequest = () => sendRequest(url, init);
         return network.interceptRequest ? network.interceptRequest(url, forwardRequest) : forwardRequest();
@@ -26,7 +27,12 @@ export function createFakeNetwork(sendRequest) {
 
     async function sendAxiosRequest(config) {
         try {
-            const response = await fetchUrl(config.url, { headers: config.headers.toJSON(), signal: config.signal });
+            const response = await fetchUrl(axios.getUri(config), {
+                method: config.method.toUpperCase(),
+                headers: config.headers.toJSON(),
+                body: config.data,
+                signal: config.signal
+            });
             const data = await (config.responseType === 'arraybuffer' ? response.arrayBuffer() : response.text());
             return { status: response.status, headers: {}, data, config };
         } catch {

@@ -32,6 +32,8 @@ export default {
         await captureScreenshot('rateLimited');
         await setManagerState(app, 'catalog', { update: null, updateError: 'offline' });
         await captureScreenshot('offline');
+        await setManagerState(app, 'catalog', { updateError: 'interrupted' });
+        await captureScreenshot('interrupted');
     },
 
     async settings(app, captureScreenshot) {

@@ -77,10 +77,10 @@ export function* buildTokenSummaries(tokens, tokenIdsByCardId, setsByCode) {
     );
 }
 
-/** Returns the address of the full image of every token artwork. */
+/** Returns the `normal` and `art` address of every token artwork. */
 export function* listTokenImages(tokens, setsByCode) {
     const listImages = (token) => readPrintings(token, setsByCode).artworks.flatMap(({ images }) => images);
-    return (yield* mapInSteps(tokens, listImages, 1)).flat().map(({ normal }) => normal);
+    return (yield* mapInSteps(tokens, listImages, 1)).flat().map(({ normal, art }) => ({ normal, art }));
 }
 
 /** Returns the input of buildNameIndex. */

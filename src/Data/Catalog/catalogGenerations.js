@@ -1,8 +1,9 @@
 import { readCatalogFile, serializeFile } from './catalogFiles';
+import { hasCompleteJson } from '../hasCompleteJson';
 import { DOWNLOAD_DIRECTORY } from 'Constants/storage';
 
 // Each update builds a numbered directory, a generation, beside the current one. A generation is complete once its
-// manifest exists, and the manifest appears by a rename, so a crash leaves either the old or the new catalog.
+// manifest is, and the manifest is written last, so a crash leaves either the old or the new catalog.
 
 const CATALOG_DIRECTORY = `${DOWNLOAD_DIRECTORY}/catalog`;
 
@@ -18,9 +19,15 @@ async function listGenerations(files) {
 /** Resolves the directory of the newest complete generation, or null. */
 export async function findCurrentGeneration(files) {
     for (const directory of (await listGenerations(files)).map(getDirectory)) {
-        if (await files.hasPath(getManifestPath(directory))) return directory;
+        if (await hasCompleteJson(files, getManifestPath(directory))) return directory;
     }
     return null;
+}
+
+/** Resolves whether the newest generation is incomplete. At launch, this means that an update was killed. */
+export async function hasUnfinishedGeneration(files) {
+    const [newestDirectory] = (await listGenerations(files)).map(getDirectory);
+    return newestDirectory !== undefined && !(await hasCompleteJson(files, getManifestPath(newestDirectory)));
 }
 
 /** Resolves the directory of a new, empty generation. */
@@ -31,10 +38,8 @@ export async function createGeneration(files) {
     return directory;
 }
 
-export async function commitGeneration(files, directory, manifest) {
-    const pendingPath = `${getManifestPath(directory)}.pending`;
-    await files.writeText(pendingPath, serializeFile(manifest));
-    await files.moveFile(pendingPath, getManifestPath(directory));
+export function commitGeneration(files, directory, manifest) {
+    return files.writeText(getManifestPath(directory), serializeFile(manifest));
 }
 
 export function readManifest(files, directory) {

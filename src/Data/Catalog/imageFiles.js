@@ -26,9 +26,16 @@ export async function writeImage(files, path, bytes) {
     const binaryString = strFromU8(bytes, true);
     if (!isCompleteImage(binaryString)) throw createCodedError('unrecognized', `The body for ${path} is not an image`);
     await files.createDirectory(IMAGE_DIRECTORY);
-    await files.writeBase64(path + PENDING_SUFFIX, btoa(binaryString));
-    await files.removePath(path);
-    await files.moveFile(path + PENDING_SUFFIX, path);
+    const pendingPath = path + PENDING_SUFFIX;
+    try {
+        await files.writeBase64(pendingPath, btoa(binaryString));
+        await files.removePath(path);
+        await files.moveFile(pendingPath, path);
+    } catch (error) {
+        // A failed move can leave a partial copy at `path` on Android.
+        await Promise.allSettled([path, pendingPath].map(files.removePath));
+        throw error;
+    }
 }
 
 /** Resolves the `path` and `size` of each stored image. */

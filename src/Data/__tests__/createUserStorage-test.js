@@ -47,7 +47,7 @@ describe('JSON file', () => {
     describe.each(['ios', 'android'])('on %s', (platform) => {
         it.each([
             [0, 'previous'],
-            [1, 'previous'],
+            [1, 'next'],
             [2, 'next']
         ])('after termination at write step %i loads the %s content', async (stepIndex, expectedName) => {
             const { fileSystem, document } = await openDocument(createFakeFileSystem({ platform }));
@@ -58,6 +58,18 @@ describe('JSON file', () => {
 
             const { data } = await openDocument(createFakeFileSystem({ platform, entries: fileSystem.entries }));
             expect(data).toEqual({ name: expectedName });
+        });
+
+        it.each([0, 1, 2])('keeps an unmoved pending file when the next save stops at step %i', async (stepIndex) => {
+            const { fileSystem, files } = await openDocument(createFakeFileSystem({ platform }));
+            await files.writeText('user/sample.json', '{"formatVersion":1,"da');
+            await files.writeText('user/sample.json.pending', '{"formatVersion":1,"data":{"name":"pending"}}');
+            const { document } = await openDocument(fileSystem);
+
+            fileSystem.faults.mutationLimit = fileSystem.getMutationCount() + stepIndex;
+            await document.saveData({ name: 'next' });
+
+            expect((await openDocument(fileSystem)).data).toEqual({ name: 'pending' });
         });
     });
 

@@ -1,21 +1,27 @@
 import { getDownloadErrorCode, REPLY_ERROR_CODES } from 'Utils/downloadErrors';
 
 const MEAN_IMAGE_BYTES = 100000;
+const MEAN_ART_CROP_BYTES = 60000;
 const MEAN_THUMBNAIL_BYTES = 14000;
 const WORKER_COUNT = 2;
 
-/** Downloads every token's thumbnail and artworks, and reports to the image manager's `store`. */
+/**
+ * Downloads every token's thumbnail and artworks, and reports to the image manager's `store`. With the option
+ * `isLargeText`, an artwork is its art crop, which such prints use in place of the card image.
+ */
 export function createTokenArtDownloader({ store, files, catalog, getCachedPath, requestImage }) {
     let controller = null;
 
     /** Resolves the token images that are not on the device, and an estimate of their total size. */
-    async function findMissingTokenArt() {
+    async function findMissingTokenArt({ isLargeText = false } = {}) {
         const selectMissing = (sources) => [...new Set(sources)].filter((source) => source && !getCachedPath(source));
-        const images = selectMissing(await catalog.loadTokenImages());
+        const imageSets = await catalog.loadTokenImages();
+        const images = selectMissing(imageSets.map(({ normal, art }) => (isLargeText ? art : normal)));
+        const bytesPerImage = isLargeText ? MEAN_ART_CROP_BYTES : MEAN_IMAGE_BYTES;
         const thumbnails = selectMissing(catalog.store.getState().tokens.map(({ thumbnail }) => thumbnail));
         return {
             sources: [...thumbnails, ...images],
-            estimatedBytes: thumbnails.length * MEAN_THUMBNAIL_BYTES + images.length * MEAN_IMAGE_BYTES
+            estimatedBytes: thumbnails.length * MEAN_THUMBNAIL_BYTES + images.length * bytesPerImage
         };
     }
 
@@ -25,11 +31,11 @@ export function createTokenArtDownloader({ store, files, catalog, getCachedPath,
         store.setState({ tokenArtProgress: null });
     }
 
-    async function downloadTokenArt() {
+    async function downloadTokenArt(options) {
         if (controller) return;
         controller = new AbortController();
         const { signal } = controller;
-        const { sources } = await findMissingTokenArt();
+        const { sources } = await findMissingTokenArt(options);
         const totalCount = sources.length;
         let completedCount = 0;
 
@@ -54,7 +60,7 @@ export function createTokenArtDownloader({ store, files, catalog, getCachedPath,
     }
 
     return {
-        estimateMissingTokenArtBytes: async () => (await findMissingTokenArt()).estimatedBytes,
+        estimateMissingTokenArtBytes: async (options) => (await findMissingTokenArt(options)).estimatedBytes,
         downloadTokenArt,
         cancelTokenArtDownload
     };

@@ -72,7 +72,7 @@ it.each([
 });
 
 it('does not cache a file that a full disk cut short', async () => {
-    const fixture = await createCatalogFixture();
+    const fixture = await createCatalogFixture({ platform: 'android' });
     await fixture.images.cacheImage(getUrl(1));
     fixture.fileSystem.faults.isDiskFull = true;
 
@@ -131,6 +131,15 @@ describe('downloading all token art', () => {
         await images.downloadTokenArt();
 
         expect(await images.estimateMissingTokenArtBytes()).toBe(0);
+    });
+
+    it('fetches the art crops that large-text prints use', async () => {
+        const { images, catalog } = await createDownloadedFixture();
+        const token = await catalog.loadCard(catalog.store.getState().tokens[0].id);
+
+        await images.downloadTokenArt({ isLargeText: true });
+
+        expect(images.getCachedPath(token.artworks[0].images[0].art)).not.toBeNull();
     });
 
     it('stops early and names the cause when offline', async () => {

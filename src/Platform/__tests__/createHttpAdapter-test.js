@@ -21,6 +21,15 @@ it('sends a User-Agent that the server accepts, unlike that of axios', async () 
     expect(await http.getJson(LISTING_URL, {})).toMatchObject({ object: 'list' });
 });
 
+it('turns cookies off', async () => {
+    const { http, network } = await createScriptedHttp([]);
+    const get = jest.spyOn(network.axios, 'get');
+
+    await http.getJson(LISTING_URL, {});
+
+    expect(get).toHaveBeenCalledWith(LISTING_URL, expect.objectContaining({ withCredentials: false }));
+});
+
 it('doubles the delay between retries', async () => {
     const { http, requestTimes } = await createScriptedHttp([500, 503, 408]);
 

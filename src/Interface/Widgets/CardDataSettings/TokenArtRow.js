@@ -1,4 +1,5 @@
 import ImageDown from 'lucide-react-native/icons/image-down';
+import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ProgressRow } from './ProgressRow';
@@ -13,7 +14,12 @@ function TokenArtOffer() {
     const { images } = useManagers();
     const dataVersion = useManagerState('catalog', (state) => state.dataVersion);
     const imageCount = useManagerState('images', (state) => state.imageCount);
-    const missingBytes = useAsyncResult(images.estimateMissingTokenArtBytes, `${dataVersion} ${imageCount}`).value;
+    const isLargeText = useManagerState('settings', (state) => state.isLargeText);
+    const estimateBytes = useCallback(
+        () => images.estimateMissingTokenArtBytes({ isLargeText }),
+        [images, isLargeText]
+    );
+    const missingBytes = useAsyncResult(estimateBytes, `${dataVersion} ${imageCount}`).value;
     const isComplete = missingBytes === 0;
 
     return (
@@ -24,7 +30,7 @@ function TokenArtOffer() {
             value={missingBytes ? t('catalog.size', { size: formatMegabytes(missingBytes) }) : undefined}
             trailingIcon={null}
             isDisabled={isComplete}
-            onPress={images.downloadTokenArt}
+            onPress={() => images.downloadTokenArt({ isLargeText })}
         />
     );
 }

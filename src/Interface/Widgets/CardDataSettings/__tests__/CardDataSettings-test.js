@@ -1,12 +1,15 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { createStore } from 'zustand/vanilla';
 
 import { CardDataSettings } from '../index';
+import { DEFAULT_SETTINGS } from 'Data/User/settings';
 import { SAMPLE_RECORDS } from 'test/cardServer/sampleCards';
 import { createCatalogFixture, createDownloadedFixture } from 'test/createCatalogFixture';
 import { renderInApp } from 'test/renderInApp';
 
 function renderSettings({ adapters, catalog, images }) {
-    renderInApp(<CardDataSettings />, { adapters, managers: { catalog, images } });
+    const settings = { store: createStore(() => DEFAULT_SETTINGS) };
+    renderInApp(<CardDataSettings />, { adapters, managers: { catalog, images, settings } });
 }
 
 it('shows how many records were skipped', async () => {
