@@ -122,6 +122,26 @@ export default {
         await captureScreenshot('paperOut');
         await app.tapButton('End draft');
         await captureScreenshot('end');
+        await app.tapButton('Cancel');
+        await app.page.evaluate(() => {
+            const { chaosDraft, printQueue } = window.preview.managers;
+            printQueue.cancelRequest(chaosDraft.store.getState().draft.requestId);
+        });
+        await captureScreenshot('complete');
+    },
+
+    async missingCards(app, captureScreenshot) {
+        await downloadCardData(app);
+        await app.page.evaluate(() => {
+            window.preview.managers.catalog.loadSets = () => Promise.resolve([]);
+            window.preview.managers.cards.loadCard = () => Promise.resolve(null);
+        });
+        await app.openPage('ChaosDraft');
+        await captureScreenshot('sets');
+        await app.openPage('Planechase');
+        await openSetup(app);
+        await app.tapButton('New game');
+        await captureScreenshot('plane');
     },
 
     async screenDraft(app, captureScreenshot) {

@@ -1,4 +1,5 @@
 import { BOOSTER_CARD_COUNT, canFillBooster } from 'Domain/Cards/booster';
+import { getRequestProgress } from 'Domain/Printing/Queue/selectors';
 import { pickItem } from 'Utils/random';
 
 /**
@@ -65,6 +66,11 @@ export function getPackPosition({ playerCount }, packIndex) {
 /** Players are numbered clockwise, so the player on the left is the next one. */
 export function getPassDirection(roundIndex) {
     return roundIndex % 2 === 0 ? 'left' : 'right';
+}
+
+/** Clearing the queue keeps the job that is printing, so a request of one job is a cleared draft. */
+export function isDraftInQueue({ requestId }, queue) {
+    return getRequestProgress(queue, requestId).totalCount > 1;
 }
 
 export function countPrintedPacks({ sets, requestId }, unprintedJobs) {

@@ -1,4 +1,4 @@
-import { countPrintedPacks } from 'Domain/Modes/chaosDraft';
+import { countPrintedPacks, isDraftInQueue } from 'Domain/Modes/chaosDraft';
 import { createBulkFile, SAMPLE_RECORDS } from 'test/cardServer/sampleCards';
 import { createModeFixture } from 'test/createModeFixture';
 import { createNoiseRaster } from 'test/createPrinterFixture';
@@ -101,6 +101,16 @@ it('prints every card once and in order across a paper change', async () => {
     fixture.printQueue.resumeQueue();
 
     expect(listIds((await waitForQueue(fixture)).doneJobs).reverse()).toEqual(jobIds);
+});
+
+it('no longer counts a draft as queued after the queue is cleared during a card', async () => {
+    const fixture = await queueDraft();
+    fixture.printQueue.resumeQueue();
+    await waitForQueue(fixture, (queue) => queue.jobs[0].status === 'printing');
+
+    fixture.printQueue.clearQueue();
+
+    expect(isDraftInQueue(fixture.getDraft(), await waitForQueue(fixture))).toBe(false);
 });
 
 it('removes only the draft’s jobs when the draft ends', async () => {

@@ -2,15 +2,12 @@ import { DraftPlan } from './DraftPlan';
 import { PrintedDraft } from './PrintedDraft';
 import { ScreenDraft } from './ScreenDraft';
 import { useManagerState } from 'App/AppContext';
-import { getRequestProgress } from 'Domain/Printing/Queue/selectors';
+import { isDraftInQueue } from 'Domain/Modes/chaosDraft';
 import { CardDataGate, ModePage } from 'Interface/Widgets';
 
 export function ChaosDraft() {
     const draft = useManagerState('chaosDraft', (state) => state.draft);
-    const isInQueue = useManagerState(
-        'printQueue',
-        (queue) => getRequestProgress(queue, draft.requestId).totalCount > 0
-    );
+    const isInQueue = useManagerState('printQueue', (queue) => isDraftInQueue(draft, queue));
     const hasCardData = useManagerState('catalog', (state) => state.status === 'ready');
 
     if (draft.packs) return <ScreenDraft draft={draft} />;
