@@ -1,8 +1,7 @@
 import { DarkTheme, NavigationContainer, StackActions, useNavigationContainerRef } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 
-import { useAdapters, useManagers } from 'App/AppContext';
-import { finishStartup } from 'App/startApp';
+import { useManagers } from 'App/AppContext';
 import * as Pages from 'Interface/Pages';
 import { colors } from 'res/themes';
 
@@ -13,18 +12,15 @@ const NAVIGATION_THEME = { ...DarkTheme, colors: { ...DarkTheme.colors, backgrou
 const SCREEN_OPTIONS = { headerShown: false, fullScreenGestureEnabled: false };
 
 export function Navigator() {
-    const { screen } = useAdapters();
-    const managers = useManagers();
+    const { navigation } = useManagers();
     const container = useNavigationContainerRef();
 
     function handleReady() {
-        managers.navigation.attachRouter({
+        navigation.attachRouter({
             openPage: (name, params) => container.navigate(name, params, { pop: true }),
             closePage: () => container.canGoBack() && container.goBack(),
             closeAllPages: () => container.canGoBack() && container.dispatch(StackActions.popToTop())
         });
-        screen.hideLaunchScreen();
-        requestAnimationFrame(() => finishStartup(managers));
     }
 
     return (
