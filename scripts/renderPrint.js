@@ -27,7 +27,7 @@ async function renderPrint() {
     checkChoice('cut-size', cutSize, Object.keys(CUT_SIZES));
     if (!imagePath) throw new Error('--image is required');
 
-    const printer = createPrinter({ profileId, cutSize, transport: PRINTER_PROFILES[profileId].transports[0] });
+    const printer = createPrinter({ profileId, cutSize });
     const options = {
         format: getPrintFormat(printer),
         ditherStrength: DEFAULT_SETTINGS.ditherStrength,

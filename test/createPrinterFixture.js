@@ -5,6 +5,7 @@ import { createSeededRandom } from './fakes/createSeededRandom';
 import { createVirtualClock } from './fakes/createVirtualClock';
 import { createUserStorage } from 'Data/createUserStorage';
 import { createPrinterSimulator, getSimulatedPrinter } from 'dev/printerSimulator';
+import { seedPairedPrinter } from 'dev/printerSimulator/seedPairedPrinter';
 import { getPaperDotCount } from 'Domain/Printing/profiles';
 import { createPrinterManager } from 'Managers/PrinterManager';
 
@@ -65,7 +66,7 @@ export async function createPrinterFixture({ profileId, transport, rowCount = CA
     };
 
     simulator.setFaults(faults);
+    await seedPairedPrinter(adapters, printer);
     await fixture.restartManager();
-    await fixture.manager.pairPrinter(printer);
     return fixture;
 }

@@ -17,6 +17,7 @@ export { GuideTopic } from './Pages/GuideTopic';
 export { LicenseText } from './Pages/LicenseText';
 export { Licenses } from './Pages/Licenses';
 export { MomirPayphone } from './Pages/MomirPayphone';
+export { NetworkPairing } from './Pages/NetworkPairing';
 export { Planechase } from './Pages/Planechase';
 export { PrinterSetup } from './Pages/PrinterSetup';
 export { Queue } from './Pages/Queue';

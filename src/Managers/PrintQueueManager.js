@@ -36,12 +36,16 @@ export function createPrintQueueManager({ adapters, userStorage, settings, wakeL
         jobRunner.advanceQueue();
     }
 
+    function handlePrinterChange(state, previousState) {
+        const hasBecomeReady = state.connectionStatus === 'ready' && previousState.connectionStatus !== 'ready';
+        if (hasBecomeReady) store.setState(transitions.clearPrinterError);
+        if (state.printer !== previousState.printer) jobRunner.invalidatePreparation();
+    }
+
     async function loadState() {
         store.setState(await queueStorage.loadQueue());
         settings.store.subscribe(jobRunner.invalidatePreparation);
-        printer.store.subscribe((state, previousState) => {
-            if (state.printer !== previousState.printer) jobRunner.invalidatePreparation();
-        });
+        printer.store.subscribe(handlePrinterChange);
     }
 
     /**

@@ -47,15 +47,25 @@ export function createPrinterManager({ adapters, userStorage }) {
         if (printer.address === store.getState().printer?.address) store.setState({ connectionStatus, errorCode });
     }
 
+    /** A printer that a fault stopped in mid-job accepts no further bytes, so it cannot report that fault again. */
+    function attributeTimeout(error, printer, previousErrorCode) {
+        const isStillStopped =
+            error.code === 'timeout' &&
+            STATUS_ERROR_CODES.includes(previousErrorCode) &&
+            getDeviceState(printer.address).getState().needsResynchronization;
+        return isStillStopped ? createPrinterError(previousErrorCode, error) : error;
+    }
+
     /** Runs `operation` with the paired printer, after earlier operations, and publishes its outcome. */
     function runWithPrinter(operation) {
         return connection.runExclusively(async () => {
-            const { printer } = store.getState();
+            const { printer, errorCode: previousErrorCode } = store.getState();
             if (!printer) throw createPrinterError('noPrinter');
             try {
                 await operation(printer);
                 setConnectionStatus(printer, 'ready');
-            } catch (error) {
+            } catch (cause) {
+                const error = attributeTimeout(cause, printer, previousErrorCode);
                 setConnectionStatus(printer, 'failed', error.code ?? 'unknown');
                 throw error;
             }

@@ -94,7 +94,7 @@ it('stops when the paper is out, and prints the failed job on resume', async () 
 it('bug report 10: life taps work during a slow Bluetooth job', async () => {
     const app = await openAppWithCards();
     const printer = getSimulatedPrinter('phomemo-203');
-    await app.page.evaluate((value) => window.preview.managers.printer.pairPrinter(value), printer);
+    await app.page.evaluate((value) => window.preview.managers.printer.connectPrinter(value), printer);
     await enqueueTokens(app, ['Clue']);
     await waitForJobStart(app);
 

@@ -6,6 +6,8 @@ import {
     waitForPieces
 } from 'test/e2e/driver/printer';
 
+const KEYBOARD_HEIGHT = 260;
+
 async function openUnpairedSetup(app, faults = {}) {
     await forgetPrinter(app);
     await setPrinterFaults(app, faults);
@@ -22,7 +24,6 @@ async function connectUntilText(app, addressText, expectedText, faults) {
     await openUnpairedSetup(app, faults);
     await submitPrinterAddress(app, addressText);
     await app.findText(expectedText).waitFor();
-    await app.findText('Printers and paper to buy').scrollIntoViewIfNeeded();
 }
 
 export default {
@@ -79,9 +80,17 @@ export default {
         await captureScreenshot();
     },
 
+    async networkPairing(app, captureScreenshot) {
+        await app.openPage('NetworkPairing');
+        await captureScreenshot();
+    },
+
     async invalidAddress(app, captureScreenshot) {
         await connectUntilText(app, '192.168.1', 'four numbers');
         await captureScreenshot();
+        const { width, height } = app.page.viewportSize();
+        await app.page.setViewportSize({ width, height: height - KEYBOARD_HEIGHT });
+        await captureScreenshot('aboveKeyboard');
     },
 
     async localNetworkDenied(app, captureScreenshot) {

@@ -7,6 +7,12 @@ const FEED_AND_CUT = [0x1d, 0x56, 0x42, 0x00];
 const FEED_LINES = [0x1b, 0x64];
 const PHOMEMO_LINE_MM = 2;
 
+/**
+ * GS a makes the printer report cover, error and paper changes without a query. Over TCP, a query cannot reach a
+ * printer that has stopped with a full receive buffer.
+ */
+const ENABLE_AUTOMATIC_STATUS = [0x1d, 0x61, 0x0e];
+
 /** Some firmware ignores the high byte of a band's row count. */
 export const MAX_BAND_ROW_COUNT = 255;
 /** Generic Bluetooth printers have a receive buffer of a few kilobytes. */
@@ -57,6 +63,7 @@ export function encodePrintJob(rasters, printer, jobNumber = 0) {
     const pieceEnd = encodePieceEnd(printer);
     return joinBytes([
         protocol.initialization,
+        printer.transport === 'wifi' ? ENABLE_AUTOMATIC_STATUS : [],
         ...rasters.flatMap((raster) => [encodeRaster(raster, layout), pieceEnd]),
         protocol.createCompletionRequest(jobNumber).bytes
     ]);

@@ -70,13 +70,15 @@ export const DEFAULT_CUTTER_OFFSET_MM = 9.5;
 export const MAX_CUTTER_OFFSET_MM = 25;
 
 /**
- * Completes `fields` with the default paper and cutter settings of `fields.profileId`.
+ * Completes `fields` with the default transport, paper and cutter settings of `fields.profileId`.
  *
  * @returns {import('./types').Printer}
  */
 export function createPrinter(fields) {
+    const { transports, papers } = PRINTER_PROFILES[fields.profileId];
     return {
-        paperWidthMm: PRINTER_PROFILES[fields.profileId].papers[0].widthMm,
+        transport: transports[0],
+        paperWidthMm: papers[0].widthMm,
         cutSize: 'card',
         cutterOffsetMm: DEFAULT_CUTTER_OFFSET_MM,
         ...fields

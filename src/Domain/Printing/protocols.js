@@ -18,8 +18,6 @@ import { createEscPosReplyParser, parsePhomemoReplies } from './replies';
  */
 
 const RESET = [0x1b, 0x40];
-/** GS a: the printer reports cover, error and paper changes unasked, even while its receive buffer is full. */
-const ENABLE_AUTOMATIC_STATUS = [0x1d, 0x61, 0x0e];
 
 function getOfflineCause(status) {
     if (status & 0x04) return 'coverOpen';
@@ -78,7 +76,7 @@ const PRINTER_PROTOCOLS = {
         createReplyParser: createEscPosReplyParser
     },
     epson: {
-        initialization: [...RESET, ...ENABLE_AUTOMATIC_STATUS],
+        initialization: RESET,
         statusQueries: REAL_TIME_QUERIES,
         sequentialQuery: PAPER_SENSOR_QUERY,
         createCompletionRequest: createProcessIdRequest,

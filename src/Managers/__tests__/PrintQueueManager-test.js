@@ -177,6 +177,18 @@ describe('pausing', () => {
         expect(getStatuses(queue)).toEqual(['failed', 'queued']);
     });
 
+    it.each([
+        ['paperOut', null],
+        ['unconfirmed', 'unconfirmed']
+    ])('stays paused after %s with errorCode %s once the printer is ready', async (code, expectedCode) => {
+        const queue = await startPrinting(['A', 'B']);
+        await queue.failPrint(code);
+
+        queue.printer.store.setState({ connectionStatus: 'ready' });
+
+        expect(queue.getState()).toMatchObject({ isPaused: true, errorCode: expectedCode });
+    });
+
     it('retries the failed job on resume', async () => {
         const queue = await startPrinting(['A', 'B']);
         await queue.failPrint('paperOut');

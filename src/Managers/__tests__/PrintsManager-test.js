@@ -1,4 +1,4 @@
-import { createPrinter } from 'Domain/Printing/profiles';
+import { getSimulatedPrinter } from 'dev/printerSimulator';
 import { createTestApp } from 'test/createTestApp';
 import { createGrayImage, createPrintFace } from 'test/printFixtures';
 
@@ -56,8 +56,7 @@ it('renders again after a custom token is edited', async () => {
 
 it('renders for the paper of a newly paired printer', async () => {
     const content = { type: 'header', title: 'Player 1', subtitle: 'Sample Set' };
-    const pairProfile = (profileId) =>
-        app.managers.printer.pairPrinter(createPrinter({ profileId, name: 'Sample', transport: 'ble', address: 'id' }));
+    const pairProfile = (profileId) => app.managers.printer.connectPrinter(getSimulatedPrinter(profileId));
     await pairProfile('generic-58');
     await prints.renderContent(content);
 

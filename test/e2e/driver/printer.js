@@ -21,8 +21,9 @@ export function forgetPrinter(app) {
     return app.page.evaluate(() => window.preview.managers.printer.forgetPrinter());
 }
 
-/** Types `addressText` on the PrinterSetup page and connects. */
+/** Opens the Wi-Fi form from the PrinterSetup page, types `addressText` and connects. */
 export async function submitPrinterAddress(app, addressText) {
+    await tapSetupRow(app, 'Enter the printer’s address');
     await app.page.getByRole('textbox', { name: 'Printer address' }).fill(addressText);
     await app.tapButton('Connect');
 }

@@ -1,3 +1,5 @@
+import { RENDER_ERROR_CODES } from './renderErrors';
+
 export const MAX_DONE_JOB_COUNT = 50;
 
 const RUNNING_STATE = { isPaused: false, isRestored: false, errorCode: null };
@@ -52,7 +54,8 @@ export function moveJob(queue, jobId, targetIndex) {
  */
 export function removeJobs(queue, isMatch) {
     const jobs = queue.jobs.filter((job) => job.status === 'printing' || !isMatch(job));
-    const isPauseObsolete = jobs.length === 0 && (queue.isRestored || queue.errorCode !== null);
+    const hasFailed = queue.errorCode !== null || queue.jobs.some((job) => job.status === 'failed');
+    const isPauseObsolete = jobs.length === 0 && (queue.isRestored || hasFailed);
     return pruneRequestTotals({ ...queue, ...(isPauseObsolete && RUNNING_STATE), jobs });
 }
 
@@ -87,6 +90,12 @@ export function startFirstJob(queue, isTextFallback = false) {
 
 export function failFirstJob(queue, errorCode) {
     return { ...updateJob(queue, queue.jobs[0].id, { status: 'failed' }), isPaused: true, errorCode };
+}
+
+/** Drops an error that a ready printer has made obsolete. The queue stays paused. */
+export function clearPrinterError(queue) {
+    const isJobError = queue.errorCode === 'unconfirmed' || RENDER_ERROR_CODES.includes(queue.errorCode);
+    return queue.errorCode === null || isJobError ? queue : { ...queue, errorCode: null };
 }
 
 export function completeFirstJob(queue) {

@@ -14,16 +14,16 @@ export function DeviceRow({ device, pairing }) {
     const { t } = useTranslation();
     const { navigation } = useManagers();
     const { name, address, kind } = device;
-    const { isConnecting, errorCode } = pairing.getAttempt(address);
-    const detectedProfileId = errorCode === 'unsupportedDevice' ? null : device.profileId;
+    const attempt = pairing.attempt.address === address ? pairing.attempt : null;
+    const detectedProfileId = attempt?.errorCode === 'unsupportedDevice' ? null : device.profileId;
 
     async function pairDevice() {
         const profileId =
             detectedProfileId ?? (await navigation.openOverlay('PrinterModelChoice', { name, transport: 'ble' }));
-        if (profileId) await pairing.pairDevice(address, { name, address, transport: 'ble', profileId });
+        if (profileId) await pairing.pairDevice({ name, address, transport: 'ble', profileId });
     }
 
-    if (isConnecting) return <ProgressRow label={t('printer.scan.connecting', { name })} />;
+    if (attempt?.status === 'connecting') return <ProgressRow label={t('printer.scan.connecting', { name })} />;
 
     return (
         <>
@@ -38,7 +38,7 @@ export function DeviceRow({ device, pairing }) {
                 isDisabled={pairing.isBusy}
                 onPress={kind === 'unsupported' ? () => navigation.openPage('ShoppingGuide') : pairDevice}
             />
-            {errorCode !== null && <PrinterErrorBanner errorCode={errorCode} />}
+            {attempt?.status === 'failed' && <PrinterErrorBanner errorCode={attempt.errorCode} />}
         </>
     );
 }

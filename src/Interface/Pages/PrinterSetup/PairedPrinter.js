@@ -23,7 +23,7 @@ export function PairedPrinter({ printer, pairing }) {
         });
         if (!profileId) return;
         const newName = transport === 'wifi' ? t(`printer.profiles.${profileId}.name`) : name;
-        await pairing.pairDevice('pairedPrinter', { name: newName, address, transport, profileId });
+        await pairing.pairDevice({ name: newName, address, transport, profileId });
     }
 
     async function calibrateCutter() {

@@ -1,25 +1,36 @@
 import ShoppingBag from 'lucide-react-native/icons/shopping-bag';
+import Wifi from 'lucide-react-native/icons/wifi';
 import { useTranslation } from 'react-i18next';
 
 import { BluetoothPairing } from './BluetoothPairing';
-import { NetworkPairing } from './NetworkPairing';
 import { PairedPrinter } from './PairedPrinter';
-import { usePairing } from './usePairing';
 import { useManagers, useManagerState } from 'App/AppContext';
-import { ListPanel, ListRow, Page } from 'Interface/Components';
+import { ListPanel, ListRow, Page, Section } from 'Interface/Components';
+import { usePairing } from 'Interface/hooks/usePairing';
 
 export function PrinterSetup() {
     const { t } = useTranslation();
     const { navigation } = useManagers();
     const printer = useManagerState('printer', (state) => state.printer);
     const pairing = usePairing();
+    // A new key resets the scan and the scroll position, which brings a newly paired printer into view.
+    const pageKey = `${printer?.address} ${printer?.profileId}`;
 
-    // A new key resets the scan, the form and the scroll position, which brings the newly paired printer into view.
     return (
-        <Page key={pairing.successCount} title={t('printer.setup.title')} testID='printer-setup'>
+        <Page key={pageKey} title={t('printer.setup.title')} testID='printer-setup'>
             {printer && <PairedPrinter printer={printer} pairing={pairing} />}
             <BluetoothPairing pairing={pairing} />
-            <NetworkPairing pairing={pairing} />
+            <Section title={t('printer.network.title')}>
+                <ListPanel>
+                    <ListRow
+                        icon={Wifi}
+                        title={t('printer.network.enterAddress')}
+                        subtitle={t('printer.network.sameNetwork')}
+                        isDisabled={pairing.isBusy}
+                        onPress={() => navigation.openPage('NetworkPairing')}
+                    />
+                </ListPanel>
+            </Section>
             <ListPanel>
                 <ListRow
                     icon={ShoppingBag}

@@ -50,7 +50,7 @@ afterEach(() => {
 it('prints a dithered raster dot for dot through a loopback socket', async () => {
     const printerTransports = createPrinterTransports({ tcpSocket: net, clock: systemClock });
     const { managers, printerSimulator } = await createTestApp({ printerTransports });
-    await managers.printer.pairPrinter(
+    await managers.printer.connectPrinter(
         await startServer((socket) => attachSocket(printerSimulator.printers[0], socket))
     );
     const { rasters } = await managers.prints.renderContent({ type: 'test' });
