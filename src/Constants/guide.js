@@ -11,7 +11,16 @@ export const COMMAND_EXAMPLES = {
         again: 'again'
     },
     chance: { die: 'roll a d20', coin: 'flip a coin', momir: 'Momir 3' },
-    game: { players: 'four players', firstPlayer: 'who goes first', undo: 'undo', redo: 'redo', newGame: 'new game' },
+    game: {
+        players: 'four players',
+        firstPlayer: 'who goes first',
+        undo: 'undo',
+        redo: 'redo',
+        newGame: 'new game',
+        scheme: 'draw a scheme',
+        planarDie: 'roll the planar die',
+        planeswalk: 'planeswalk'
+    },
     screens: {
         tokenIndex: 'token index',
         cardIndex: 'card index',

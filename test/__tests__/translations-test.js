@@ -22,8 +22,8 @@ const sourceCode = readdirSync(SOURCE_DIRECTORY, { recursive: true })
     .join('\n')
     .replace(COMMENT_LINE, '');
 
-/** Matches a key in quotes, or a template such as `dice.coinFaces.${face}`. */
-const KEY_REFERENCE = new RegExp(`['\`](${NAMESPACE_PATTERN}\\.(?:[\\w.-]|\\$\\{[^}]+\\})+)['\`]`, 'g');
+/** Matches a key in quotes, or a template such as `dice.coinFaces.${face}`, but not a JSON file name. */
+const KEY_REFERENCE = new RegExp(`['\`](${NAMESPACE_PATTERN}\\.(?!jsonl?\\b)(?:[\\w.-]|\\$\\{[^}]+\\})+)['\`]`, 'g');
 
 const definedKeys = listKeys(en);
 const references = [...sourceCode.matchAll(KEY_REFERENCE)].map(([, reference]) => {
