@@ -1,5 +1,5 @@
 import Keyboard from 'lucide-react-native/icons/keyboard';
-import { useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -12,9 +12,20 @@ const EXAMPLE_NAMES = ['quantity', 'stats', 'card', 'keyword', 'die', 'momir'];
 /** Closes with the text to run. */
 export function TypedCommand({ initialText, onClose }) {
     const { t } = useTranslation();
+    const inputRef = useRef(null);
     const [text, setText] = useState(initialText);
     const isTooLong = text.length > MAX_UTTERANCE_LENGTH;
     const canSubmit = text.trim() !== '' && !isTooLong;
+
+    // `autoFocus` has no effect while the overlay's entering animation still hides the field.
+    useEffect(() => {
+        let frameId = requestAnimationFrame(function focusInput() {
+            if (inputRef.current === null || inputRef.current.isFocused()) return;
+            inputRef.current.focus();
+            frameId = requestAnimationFrame(focusInput);
+        });
+        return () => cancelAnimationFrame(frameId);
+    }, []);
 
     function submitText() {
         if (canSubmit) onClose(text);
@@ -33,6 +44,7 @@ export function TypedCommand({ initialText, onClose }) {
             onClose={onClose}
         >
             <TextField
+                ref={inputRef}
                 autoFocus
                 autoCapitalize='none'
                 autoCorrect={false}
