@@ -12,6 +12,7 @@ import {
 import { forgetPrinter, setPrinterFaults } from '../e2e/driver/printer';
 
 const IMAGE_DELAY = { delayMs: 1500 };
+const DRAFT_TIMEOUT_MS = 120000;
 const THREE_CARDS_ROW_COUNT = 2200;
 
 const waitForImage = (app) => app.page.getByTestId('mode-card-image').waitFor();
@@ -38,6 +39,8 @@ export default {
         await revealCardWithFlag(app, 'drawScheme', 'isOngoing');
         await waitForImage(app);
         await captureScreenshot('ongoing');
+        await app.tapButton('Abandon');
+        await captureScreenshot('abandoned');
 
         await app.tapButton('Back');
         await app.page.getByTestId('seat-3-role').waitFor();
@@ -122,12 +125,21 @@ export default {
         await captureScreenshot('paperOut');
         await app.tapButton('End draft');
         await captureScreenshot('end');
-        await app.tapButton('Cancel');
+    },
+
+    async completedDraft(app, captureScreenshot) {
+        await downloadCardData(app);
+        // One blank row per card shortens the 32 prints.
         await app.page.evaluate(() => {
-            const { chaosDraft, printQueue } = window.preview.managers;
-            printQueue.cancelRequest(chaosDraft.store.getState().draft.requestId);
+            const rasters = [{ width: 576, height: 1, bytes: new Uint8Array(72) }];
+            window.preview.managers.prints.renderContent = () => Promise.resolve({ rasters });
         });
-        await captureScreenshot('complete');
+        await app.openPage('ChaosDraft');
+        await selectOption(app, 'Players', '2');
+        await selectOption(app, 'Packs per player', '1');
+        await app.tapButton('Print packs');
+        await app.findText('New draft').waitFor({ timeout: DRAFT_TIMEOUT_MS });
+        await captureScreenshot();
     },
 
     async missingCards(app, captureScreenshot) {

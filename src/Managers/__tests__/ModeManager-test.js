@@ -72,6 +72,28 @@ it('restores Treachery’s identities after a restart', async () => {
     expect((await restartApp()).getModeState()).toEqual(getModeState());
 });
 
+it.each([
+    ['Draw a scheme', 'drawScheme', 'archenemy'],
+    ['planes walk', 'changePlane', 'planechase'],
+    ['roll the planar die', 'rollPlanarDie', 'planechase']
+])('turns the spoken "%s" into the event %s', async (text, expectedKind, mode) => {
+    const { game, voice } = await createModeFixture({ mode });
+
+    await voice.submitText(text);
+
+    expect(game.store.getState().history.undoStack.event.kind).toBe(expectedKind);
+});
+
+it('opens the Planechase page for a spoken "planeswalk" in a standard game', async () => {
+    const { navigation, voice } = await createModeFixture();
+    const router = { openPage: jest.fn() };
+    navigation.attachRouter(router);
+
+    await voice.submitText('planeswalk');
+
+    expect(router.openPage).toHaveBeenCalledWith('Planechase', undefined);
+});
+
 it('ignores the event of another mode', async () => {
     const { game } = await createModeFixture({ mode: 'treachery' });
 

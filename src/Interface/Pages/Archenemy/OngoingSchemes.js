@@ -34,8 +34,8 @@ function SchemeText({ cardId, name }) {
     );
 }
 
-/** Lists `schemes`, newest first. The text of the one with `activeKey` is already on the page. */
-export function OngoingSchemes({ schemes, activeKey }) {
+/** Lists `schemes`, newest first. */
+export function OngoingSchemes({ schemes }) {
     const { t } = useTranslation();
     const { modes } = useManagers();
 
@@ -54,7 +54,7 @@ export function OngoingSchemes({ schemes, activeKey }) {
                             onPress={() => modes.abandonScheme(scheme)}
                         />
                     </View>
-                    {scheme.key !== activeKey && <SchemeText cardId={scheme.cardId} name={scheme.name} />}
+                    <SchemeText cardId={scheme.cardId} name={scheme.name} />
                 </Panel>
             ))}
         </Section>

@@ -6,7 +6,7 @@ import { OngoingSchemes } from './OngoingSchemes';
 import styles from './style';
 import { useManagers, useManagerState } from 'App/AppContext';
 import { getActiveCard } from 'Domain/Modes/modeState';
-import { Button, EmptyState, Text } from 'Interface/Components';
+import { ButtonRow, EmptyState, Text } from 'Interface/Components';
 import { useModeState } from 'Interface/hooks/useModeState';
 import { ModeCard, ModeIntro, ModePage, SeatBadge } from 'Interface/Widgets';
 import { modePalettes } from 'res/themes/modes';
@@ -19,6 +19,13 @@ export function Archenemy() {
     if (!modeState) return <ModeIntro mode='archenemy' />;
 
     const { archenemyIndex, deck, ongoingSchemes } = modeState;
+    const earlierSchemes = ongoingSchemes.filter(({ key }) => key !== activeScheme.key);
+    const drawButton = { label: t('archenemy.draw'), isDisabled: deck.length === 0, onPress: modes.drawScheme };
+    const abandonButton = {
+        label: t('archenemy.abandon'),
+        variant: 'secondary',
+        onPress: () => modes.abandonScheme(activeScheme)
+    };
     const footer = (
         <>
             <View style={styles.statusRow}>
@@ -30,12 +37,7 @@ export function Archenemy() {
                     {t('archenemy.deckCount', { count: ongoingSchemes.length, cardCount: deck.length })}
                 </Text>
             </View>
-            <Button
-                icon={ScrollText}
-                label={t('archenemy.draw')}
-                isDisabled={deck.length === 0}
-                onPress={modes.drawScheme}
-            />
+            <ButtonRow buttons={activeScheme?.isOngoing ? [abandonButton, drawButton] : [drawButton]} />
         </>
     );
 
@@ -43,9 +45,7 @@ export function Archenemy() {
         <ModePage isWide mode='archenemy' footer={footer}>
             {activeScheme ? (
                 <ModeCard mode='archenemy' cardId={activeScheme.cardId} name={activeScheme.name}>
-                    {ongoingSchemes.length > 0 && (
-                        <OngoingSchemes schemes={ongoingSchemes} activeKey={activeScheme.key} />
-                    )}
+                    {earlierSchemes.length > 0 && <OngoingSchemes schemes={earlierSchemes} />}
                 </ModeCard>
             ) : (
                 <EmptyState

@@ -13,7 +13,7 @@ export default StyleSheet.create({
     heading: { flexDirection: 'row', alignItems: 'center', gap: 12 },
     headingTexts: { flex: 1 },
     printButton: { borderRadius: radii.button, borderWidth: 1, borderColor: colors.accentStart },
-    paragraphs: { marginHorizontal: -8, marginVertical: -4 },
+    paragraphs: { gap: 3, marginHorizontal: -8, marginVertical: -4 },
     paragraph: {
         paddingHorizontal: 7,
         paddingVertical: 3,
