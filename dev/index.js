@@ -2,7 +2,7 @@ import { AppRegistry } from 'react-native';
 
 import { createPreviewEnvironment } from './createPreviewEnvironment';
 import { PreviewSafeArea } from './PreviewSafeArea';
-import { pairOnFreshInstall } from './printerSimulator/pairOnFreshInstall';
+import { seedPairedPrinter } from './printerSimulator/seedPairedPrinter';
 import { suppressEmulatedMouseEvents } from './suppressEmulatedMouseEvents';
 import { App } from '../App';
 import { name as appName } from '../app.json';
@@ -11,8 +11,8 @@ import { startApp } from 'App/startApp';
 /** Starts the app on stand-ins. The developer panel and the browser tests reach them through `window.preview`. */
 async function startPreviewApp() {
     const environment = await createPreviewEnvironment();
+    await seedPairedPrinter(environment.adapters);
     const app = await startApp(environment.adapters);
-    await pairOnFreshInstall(app);
     window.preview = { ...environment, managers: app.managers };
     return app;
 }

@@ -21,7 +21,7 @@ import { createPhotoPicker } from 'Platform/createPhotoPicker';
 import { createShareAdapter } from 'Platform/createShareAdapter';
 import { systemClock } from 'Platform/systemClock';
 import { createPrinterSimulator } from 'dev/printerSimulator';
-import { pairOnFreshInstall } from 'dev/printerSimulator/pairOnFreshInstall';
+import { seedPairedPrinter } from 'dev/printerSimulator/seedPairedPrinter';
 
 /** The system clock, with timers that do not keep the Node process alive. Jest's fake timers control it. */
 const testClock = { ...systemClock, setTimeout: (callback, delayMs) => setTimeout(callback, delayMs).unref() };
@@ -63,8 +63,8 @@ export async function createTestApp({
         ...createFakeOutputDevices(),
         ...adapterOverrides
     };
+    await seedPairedPrinter(adapters);
     const { managers } = await startApp(adapters);
-    await pairOnFreshInstall({ adapters, managers });
     await finishStartup(managers);
     return {
         adapters,

@@ -18,21 +18,21 @@ export function createPrintQueueManager({ adapters, userStorage, settings, wakeL
         files.removePath(path).catch(() => userStorage.reportProblem({ kind: 'saveFailed', name: path }));
     }
 
-    /** Applies `transition`, and deletes the photos of the jobs that it drops. Returns the new state. */
-    function applyTransition(transition) {
+    /** Applies `transition`, and deletes the photos of the jobs that it drops once `saveState` has succeeded. */
+    async function applyTransition(transition, saveState) {
         const previousPhotoPaths = getPhotoPaths(store.getState());
         store.setState(transition);
         const photoPaths = getPhotoPaths(store.getState());
-        [...previousPhotoPaths].filter((path) => !photoPaths.has(path)).forEach(deletePhoto);
-        return store.getState();
+        const unusedPhotoPaths = [...previousPhotoPaths].filter((path) => !photoPaths.has(path));
+        if (await saveState(store.getState())) unusedPhotoPaths.forEach(deletePhoto);
     }
 
     function updateProgress(transition) {
-        queueStorage.saveProgress(applyTransition(transition));
+        applyTransition(transition, queueStorage.saveProgress);
     }
 
     function editJobs(transition) {
-        queueStorage.saveQueue(applyTransition(transition));
+        applyTransition(transition, queueStorage.saveQueue);
         jobRunner.advanceQueue();
     }
 

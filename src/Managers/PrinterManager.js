@@ -91,14 +91,6 @@ export function createPrinterManager({ adapters, userStorage }) {
         return saveDocument();
     }
 
-    /** Makes `printer` the paired printer, after the current job and without contacting it. */
-    function pairPrinter(printer) {
-        return connection.runExclusively(() => {
-            connection.closeSession();
-            return replacePrinter(printer);
-        });
-    }
-
     /** Pairs `printer` only if it can be reached. A printer that reports a fault, such as no paper, is paired. */
     function connectPrinter(printer) {
         // Android connects unreliably while it scans.
@@ -169,7 +161,6 @@ export function createPrinterManager({ adapters, userStorage }) {
     return {
         store,
         loadState,
-        pairPrinter,
         connectPrinter,
         updatePrinter,
         forgetPrinter,

@@ -46,21 +46,21 @@ export function openQueueStorage(userStorage) {
 
     function writeProgress({ jobs, doneJobs, requestTotals, printedCount }) {
         const startedJobId = jobs.find((job) => job.status !== 'queued')?.id ?? null;
-        progressDocument.saveData({ startedJobId, doneJobs, requestTotals, printedCount });
+        return progressDocument.saveData({ startedJobId, doneJobs, requestTotals, printedCount });
     }
 
-    /** Saves `queue` after jobs were added, moved or removed. */
-    function saveQueue(queue) {
+    /** Saves `queue` after jobs were added, moved or removed. Resolves false on failure. */
+    async function saveQueue(queue) {
         storedJobCount = queue.jobs.length;
-        jobsDocument.saveData(queue.jobs);
-        writeProgress(queue);
+        const results = await Promise.all([jobsDocument.saveData(queue.jobs), writeProgress(queue)]);
+        return results.every(Boolean);
     }
 
-    /** Saves `queue` after a job started, failed or completed. */
+    /** Saves `queue` after a job started, failed or completed. Resolves false on failure. */
     function saveProgress(queue) {
         const staleJobCount = storedJobCount - queue.jobs.length;
-        if (queue.jobs.length === 0 || staleJobCount >= MAX_STALE_JOB_COUNT) saveQueue(queue);
-        else writeProgress(queue);
+        const isJobListDue = queue.jobs.length === 0 || staleJobCount >= MAX_STALE_JOB_COUNT;
+        return isJobListDue ? saveQueue(queue) : writeProgress(queue);
     }
 
     return { loadQueue, saveQueue, saveProgress };

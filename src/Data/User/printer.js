@@ -2,7 +2,7 @@ import * as v from 'valibot';
 
 import { CUT_SIZES, MAX_CUTTER_OFFSET_MM, PRINTER_PROFILES } from 'Domain/Printing/profiles';
 
-export const PRINTER_STORAGE_KEY = 'printer';
+const PRINTER_STORAGE_KEY = 'printer';
 
 function matchesProfile({ profileId, transport, paperWidthMm }) {
     const { transports, papers } = PRINTER_PROFILES[profileId];

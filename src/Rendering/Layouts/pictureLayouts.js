@@ -2,7 +2,7 @@ import { layoutCredit } from './faceBlocks';
 import { createPiece, getFrameSize } from './frame';
 import { layoutText } from './layoutText';
 import { centerBlock, createBox, createPicture, FULL_CROP, padBlock, stackBlocks } from './shapes';
-import { sampleImage } from '../Painting/paintPicture';
+import { readScaledBitmap } from '../Painting/paintPicture';
 import { drawSampleScene } from '../Painting/sampleImages';
 import { findCardBounds } from 'Domain/Printing/findCardBounds';
 
@@ -35,7 +35,7 @@ export function layoutPhoto({ format }, { crop }, image) {
 }
 
 export function layoutCardImage(context, sheet, image) {
-    const crop = findCardBounds(sampleImage(context.scope, image, BORDER_SAMPLE_SIZE, BORDER_SAMPLE_SIZE));
+    const crop = findCardBounds(readScaledBitmap(context.scope, image, BORDER_SAMPLE_SIZE, BORDER_SAMPLE_SIZE));
     return layoutPhoto(context, { crop }, image);
 }
 

@@ -80,7 +80,7 @@ function applyLocalLevels(scope, { canvas, readBitmap }, hasText) {
 }
 
 /** Returns an unfiltered Bitmap of `image` at `width` × `height`, for analysis. */
-export function sampleImage(scope, image, width, height) {
+export function readScaledBitmap(scope, image, width, height) {
     const { canvas, readBitmap } = scope.createSurface(width, height);
     canvas.scale(width / image.width(), height / image.height());
     canvas.drawImageOptions(image, 0, 0, FilterMode.Nearest, MipmapMode.None);

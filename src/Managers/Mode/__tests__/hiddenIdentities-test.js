@@ -21,7 +21,7 @@ it.each([
     ['epson-tm-m30', { cutterOffsetMm: MAX_CUTTER_OFFSET_MM }]
 ])('prints every hidden identity as one piece of equal length on %s %j', async (profileId, changes) => {
     const { printer, prints } = (await createTestApp()).managers;
-    await printer.pairPrinter({ ...getSimulatedPrinter(profileId), ...changes });
+    await printer.connectPrinter({ ...getSimulatedPrinter(profileId), ...changes });
 
     const heights = [];
     for (const face of HIDDEN_IDENTITIES.map(createIdentityFace)) {
