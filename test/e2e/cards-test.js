@@ -1,5 +1,6 @@
-import { expectHidden, expectText, expectVisible, openApp } from './driver';
+import { expectHidden, expectText, expectVisible, openApp, waitForAssertion } from './driver';
 import { findSeatPart, tapTestId } from './driver/board';
+import { capturePhoto, dragCropHandle, openPrintPreview } from './driver/camera';
 import {
     getCardNames,
     getPrintingTiles,
@@ -11,8 +12,9 @@ import {
     waitForDoneJobs
 } from './driver/cards';
 import { downloadCardData, setOffline } from './driver/catalog';
+import { requestCreature } from './driver/payphone';
 import { waitForPieces } from './driver/printer';
-import { speakPhrase } from './driver/voice';
+import { getSpokenTexts, speakPhrase } from './driver/voice';
 
 let app;
 
@@ -42,10 +44,13 @@ describe('card index', () => {
             await app.tapButton('Print');
         }
 
-        const [wholePiece, artPiece, textPiece] = await waitForPieces(app, 3);
         const jobs = await waitForDoneJobs(app, 3);
         expect(jobs.map(({ content }) => content.part)).toEqual(['whole', 'art', 'text']);
-        expect(wholePiece.lengthMm).toBeGreaterThan(Math.max(artPiece.lengthMm, textPiece.lengthMm));
+        const [wholeByteCount, artByteCount, textByteCount] = await app.page.evaluate(() =>
+            window.preview.printerSimulator.getPieces().map(({ bytes }) => bytes.filter((byte) => byte !== 0).length)
+        );
+        expect(wholeByteCount).toBeGreaterThan(artByteCount);
+        expect(artByteCount).toBeGreaterThan(textByteCount);
     });
 
     it('prints the selected printing', async () => {
@@ -88,4 +93,29 @@ describe('card index', () => {
 
         await expectHidden(findSeatPart(app, 2, 'art'));
     });
+});
+
+it('prints a creature from the payphone after "calling mister vig"', async () => {
+    await speakPhrase(app, 'calling mister vig');
+
+    await requestCreature(app, 6);
+
+    await expectVisible(app.page.getByTestId('creature-tray').getByTestId('card-image'));
+    const creatureName = await app.page.getByTestId('payphone-display').getAttribute('aria-label');
+    expect(await getSpokenTexts(app)).toContain(`Connecting you to ${creatureName}.`);
+    expect(await waitForPieces(app, 1)).toHaveLength(1);
+});
+
+it('prints a cropped photo after "copy camera"', async () => {
+    await speakPhrase(app, 'copy camera');
+    await capturePhoto(app);
+    const getCropHeight = async () => (await app.page.getByTestId('crop-area').boundingBox()).height;
+    const guideHeight = await getCropHeight();
+
+    await dragCropHandle(app, 'bottom-right', { x: 0, y: -60 });
+    await waitForAssertion(async () => expect(await getCropHeight()).toBeLessThan(guideHeight - 40));
+    await openPrintPreview(app);
+    await app.tapButton('Print');
+
+    expect(await waitForPieces(app, 1)).toHaveLength(1);
 });

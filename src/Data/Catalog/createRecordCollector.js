@@ -79,7 +79,10 @@ export function createRecordCollector() {
         printedNames.forEach((name) => card.printedNames.push(name));
         tokenReferences.forEach((reference) => card.tokenReferences.push(reference));
         card.isRegular ||= identity.kind === 'token' || isRegularPrinting(record);
-        if (card.entries.length === 1 || printing.releasedAt < card.firstReleasedAt) {
+        // A promo often has the date of its main set, and the lower score.
+        const winsTie = printing.releasedAt === card.firstReleasedAt && score > card.firstScore;
+        if (card.entries.length === 1 || printing.releasedAt < card.firstReleasedAt || winsTie) {
+            card.firstScore = score;
             card.firstReleasedAt = printing.releasedAt;
             card.firstSetCode = set.code;
         }

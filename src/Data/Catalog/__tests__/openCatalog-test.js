@@ -94,6 +94,14 @@ describe('the card list', () => {
         expect(names).toEqual(['ape', 'Éland', 'Zebra']);
     });
 
+    it('prefers a regular printing to a promo of the same date as the first printing', async () => {
+        const promo = { ...BEAR, illustration: 'promo', fields: { set: 'pcor', promo: true } };
+
+        const { setCodes } = await (await importCards([promo, BEAR])).loadCardList();
+
+        expect(setCodes).toEqual(['cor']);
+    });
+
     it.each([
         ['manaValueOrder', ['Zebra', 'ape', 'Éland']],
         ['releaseDateOrder', ['Éland', 'Zebra', 'ape']]

@@ -1,7 +1,7 @@
 import Maximize2 from 'lucide-react-native/icons/maximize-2';
 import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 
 import { CardPicture } from './CardPicture';
 import { FacePanel } from './FacePanel';
@@ -15,6 +15,8 @@ import { IconButton, Page, SegmentedControl } from 'Interface/Components';
 import { PrintControls, PrintProgress } from 'Interface/Widgets';
 
 const PRINT_PARTS = ['whole', 'art', 'text'];
+const PHONE_TILE_WIDTH = 88;
+const TABLET_TILE_WIDTH = 128;
 
 function PrintFooter({ card, printing, part, onPartChange }) {
     const { t } = useTranslation();
@@ -36,10 +38,25 @@ function PrintFooter({ card, printing, part, onPartChange }) {
     );
 }
 
+function RelatedCards({ card, printing }) {
+    const tileWidth = useManagerState('navigation', (state) => (state.isTablet ? TABLET_TILE_WIDTH : PHONE_TILE_WIDTH));
+
+    return (
+        <>
+            {card.tokenIds.length > 0 && <MadeTokens tokenIds={card.tokenIds} tileWidth={tileWidth} />}
+            {card.printings.length > 1 && (
+                <PrintingStrip card={card} printingId={printing.printingId} tileWidth={tileWidth} />
+            )}
+        </>
+    );
+}
+
 export function CardPage({ card, printing }) {
     const { t } = useTranslation();
     const { navigation } = useManagers();
     const isTablet = useManagerState('navigation', (state) => state.isTablet);
+    const { width, height } = useWindowDimensions();
+    const isLandscape = width > height;
     const [part, setPart] = useState('whole');
     const scrollRef = useRef(null);
     const openViewer = () => navigation.openOverlay('CardViewer', { card, artwork: printing });
@@ -58,19 +75,21 @@ export function CardPage({ card, printing }) {
             isScrollable={false}
             isWide
         >
-            <ScrollView ref={scrollRef} contentContainerStyle={[styles.content, isTablet && styles.columns]}>
-                <View style={[styles.pictureColumn, isTablet && styles.fill]}>
-                    <CardPicture card={card} printing={printing} part={part} onPress={openViewer} />
-                    <PrintingCredit printing={printing} />
+            <ScrollView ref={scrollRef} contentContainerStyle={styles.content}>
+                <View style={isTablet ? styles.columns : styles.stack}>
+                    <View style={[styles.pictureColumn, isTablet && styles.fill]}>
+                        <CardPicture card={card} printing={printing} part={part} onPress={openViewer} />
+                        <PrintingCredit printing={printing} />
+                    </View>
+                    <View style={[styles.stack, isTablet && styles.fill]}>
+                        {card.faces.map((face, index) => (
+                            <FacePanel key={index} face={face} />
+                        ))}
+                        <SeatArtLink card={card} printing={printing} />
+                        {isLandscape && <RelatedCards card={card} printing={printing} />}
+                    </View>
                 </View>
-                <View style={[styles.detailColumn, isTablet && styles.fill]}>
-                    {card.faces.map((face, index) => (
-                        <FacePanel key={index} face={face} />
-                    ))}
-                    <SeatArtLink card={card} printing={printing} />
-                    {card.tokenIds.length > 0 && <MadeTokens tokenIds={card.tokenIds} />}
-                    {card.printings.length > 1 && <PrintingStrip card={card} selectedPrinting={printing} />}
-                </View>
+                {!isLandscape && <RelatedCards card={card} printing={printing} />}
             </ScrollView>
         </Page>
     );

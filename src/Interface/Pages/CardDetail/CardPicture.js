@@ -13,7 +13,7 @@ import { CardImage, PrintPreview } from 'Interface/Widgets';
 
 const PHONE_HEIGHT_FRACTION = 0.4;
 const TABLET_HEIGHT_FRACTION = 0.58;
-const PREVIEW_WIDTH = 264;
+const PREVIEW_WIDTH_FRACTION = 0.85;
 
 /** Every printed side in one row, at one height. A sideways image is turned upright. */
 function CardSides({ card, printing, maxWidth, onPress }) {
@@ -60,7 +60,7 @@ export function CardPicture({ card, printing, part, onPress }) {
 
     return (
         <View onLayout={handleLayout} style={styles.picture}>
-            {part !== 'whole' && <PrintPreview content={content} width={PREVIEW_WIDTH} />}
+            {part !== 'whole' && size && <PrintPreview content={content} width={size.width * PREVIEW_WIDTH_FRACTION} />}
             {part === 'whole' && size && (
                 <CardSides card={card} printing={printing} maxWidth={size.width} onPress={onPress} />
             )}

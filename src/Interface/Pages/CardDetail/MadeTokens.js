@@ -3,13 +3,13 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 
-import styles, { TILE_WIDTH } from './style';
+import styles from './style';
 import { useManagers, useManagerState } from 'App/AppContext';
 import { createCardRequest } from 'Domain/Printing/Queue/createJobs';
 import { Button, Section } from 'Interface/Components';
 import { PrintProgress, TokenTile } from 'Interface/Widgets';
 
-export function MadeTokens({ tokenIds }) {
+export function MadeTokens({ tokenIds, tileWidth }) {
     const { t } = useTranslation();
     const { catalog, artworks, printQueue } = useManagers();
     const tokens = useManagerState('catalog', (state) => state.tokens).filter(({ id }) => tokenIds.includes(id));
@@ -25,8 +25,8 @@ export function MadeTokens({ tokenIds }) {
         <Section title={t('cards.detail.tokens')}>
             <ScrollView horizontal showsHorizontalScrollIndicator={false} contentContainerStyle={styles.strip}>
                 {tokens.map((token) => (
-                    <View key={token.id} style={styles.tile}>
-                        <TokenTile token={token} width={TILE_WIDTH} />
+                    <View key={token.id} style={{ width: tileWidth }}>
+                        <TokenTile token={token} width={tileWidth} />
                     </View>
                 ))}
             </ScrollView>

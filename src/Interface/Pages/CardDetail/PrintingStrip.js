@@ -2,15 +2,15 @@ import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 
-import styles, { TILE_WIDTH } from './style';
+import styles from './style';
 import { useManagers } from 'App/AppContext';
 import { Button, Section } from 'Interface/Components';
 import { PrintingChoice } from 'Interface/Widgets';
 
 const MAX_TILE_COUNT = 8;
 
-/** The newest printings, and a link to the rest. */
-export function PrintingStrip({ card, selectedPrinting: { printingId } }) {
+/** The newest printings, and a link to the rest. `printingId` is the selected one. */
+export function PrintingStrip({ card, printingId, tileWidth }) {
     const { t } = useTranslation();
     const { navigation } = useManagers();
 
@@ -23,7 +23,7 @@ export function PrintingStrip({ card, selectedPrinting: { printingId } }) {
                         card={card}
                         printing={printing}
                         isSelected={printing.printingId === printingId}
-                        width={TILE_WIDTH}
+                        width={tileWidth}
                     />
                 ))}
             </ScrollView>

@@ -3,24 +3,23 @@ import { StyleSheet } from 'react-native';
 import { colors, radii, sizes } from 'res/themes';
 
 export const SIDE_GAP = 10;
-export const TILE_WIDTH = 88;
 
 const MAX_CONTENT_WIDTH = 1080;
 
 export default StyleSheet.create({
     fill: { flex: 1 },
     shrinking: { flexShrink: 1 },
-    content: { gap: 16, paddingHorizontal: sizes.pagePadding, paddingBottom: 16 },
-    columns: {
+    content: {
         width: '100%',
         maxWidth: MAX_CONTENT_WIDTH,
         alignSelf: 'center',
-        flexDirection: 'row',
-        alignItems: 'flex-start',
-        gap: 28
+        gap: 16,
+        paddingHorizontal: sizes.pagePadding,
+        paddingBottom: 16
     },
+    columns: { flexDirection: 'row', alignItems: 'flex-start', gap: 28 },
+    stack: { gap: 16 },
     pictureColumn: { gap: 12 },
-    detailColumn: { gap: 16 },
     picture: { gap: 10 },
     sides: { flexDirection: 'row', alignSelf: 'center', gap: SIDE_GAP },
     side: { alignItems: 'center', justifyContent: 'center' },
@@ -42,6 +41,5 @@ export default StyleSheet.create({
         borderColor: colors.selected,
         backgroundColor: colors.inset
     },
-    strip: { gap: 12, paddingBottom: 4 },
-    tile: { width: TILE_WIDTH }
+    strip: { gap: 12, paddingBottom: 4 }
 });

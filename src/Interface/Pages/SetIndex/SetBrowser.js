@@ -1,4 +1,3 @@
-import PackageOpen from 'lucide-react-native/icons/package-open';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { memo, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -7,8 +6,7 @@ import styles from './style';
 import { useManagers } from 'App/AppContext';
 import { canFillBooster } from 'Domain/Cards/booster';
 import { createSetSearch, SET_GROUPS } from 'Domain/Cards/Search/setSearch';
-import { EmptyState, Icon, ResultCount, RowList, SearchBar } from 'Interface/Components';
-import { describeSet, joinFacts } from 'Interface/format/describePrinting';
+import { EmptyState, ResultCount, RowList, SearchBar } from 'Interface/Components';
 import { useScrollReset } from 'Interface/hooks/useScrollReset';
 import { Touchable } from 'Interface/Primitives';
 import { SetSummary } from 'Interface/Widgets';
@@ -16,17 +14,10 @@ import { SetSummary } from 'Interface/Widgets';
 const SetRow = memo(({ set }) => {
     const { t } = useTranslation();
     const { navigation } = useManagers();
-    const hasBooster = canFillBooster(set);
 
     return (
-        <Touchable
-            testID='set-row'
-            aria-label={joinFacts([set.name, describeSet(set), hasBooster && t('cards.sets.hasBooster')])}
-            onPress={() => navigation.openPage('SetDetail', { setCode: set.code })}
-        >
-            <SetSummary set={set} style={styles.row}>
-                {hasBooster && <Icon icon={PackageOpen} size={20} />}
-            </SetSummary>
+        <Touchable testID='set-row' onPress={() => navigation.openPage('SetDetail', { setCode: set.code })}>
+            <SetSummary set={set} note={canFillBooster(set) && t('cards.booster.title')} style={styles.row} />
         </Touchable>
     );
 });

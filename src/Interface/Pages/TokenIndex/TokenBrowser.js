@@ -1,38 +1,14 @@
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, ScrollView, View } from 'react-native';
+import { Keyboard } from 'react-native';
 
 import { DealSettings } from './DealSettings';
 import { MissingDataNotice } from './MissingDataNotice';
-import styles from './style';
 import { useTokenIndex } from './useTokenIndex';
 import { useManagers } from 'App/AppContext';
 import { TOKEN_KINDS } from 'Domain/Cards/tokenKinds';
-import { Button, CardGrid, Chip, EmptyState, SearchField, Text } from 'Interface/Components';
+import { Button, CardGrid, EmptyState, ResultCount, SearchBar } from 'Interface/Components';
 import { TokenTile } from 'Interface/Widgets';
-
-function KindChips({ selectedKind, onChange }) {
-    const { t } = useTranslation();
-    return (
-        <View>
-            <ScrollView
-                horizontal
-                showsHorizontalScrollIndicator={false}
-                keyboardShouldPersistTaps='handled'
-                contentContainerStyle={styles.chips}
-            >
-                {[null, ...TOKEN_KINDS].map((kind) => (
-                    <Chip
-                        key={kind}
-                        label={t(`tokens.kinds.${kind ?? 'all'}`)}
-                        isSelected={kind === selectedKind}
-                        onPress={() => onChange(kind)}
-                    />
-                ))}
-            </ScrollView>
-        </View>
-    );
-}
 
 function NoResults({ query, onClearFilters }) {
     const { t } = useTranslation();
@@ -53,25 +29,26 @@ function NoResults({ query, onClearFilters }) {
 export function TokenBrowser() {
     const { t } = useTranslation();
     const { query, setQuery, kind, setKind, matches, isSearching, gridRef, clearFilters } = useTokenIndex();
+    const kindOptions = [null, ...TOKEN_KINDS].map((value) => ({ value, label: t(`tokens.kinds.${value ?? 'all'}`) }));
 
     const header = (
         <>
             <MissingDataNotice />
             {!isSearching && <DealSettings />}
             {isSearching && matches.length > 0 && (
-                <Text aria-live='polite' variant='label' color='textSecondary' style={styles.resultCount}>
-                    {t('tokens.index.resultCount', { count: matches.length })}
-                </Text>
+                <ResultCount>{t('tokens.index.resultCount', { count: matches.length })}</ResultCount>
             )}
         </>
     );
 
     return (
         <>
-            <View style={styles.search}>
-                <SearchField placeholder={t('tokens.index.search')} value={query} onChangeText={setQuery} />
-            </View>
-            <KindChips selectedKind={kind} onChange={setKind} />
+            <SearchBar
+                placeholder={t('tokens.index.search')}
+                value={query}
+                onChangeText={setQuery}
+                filter={{ options: kindOptions, value: kind, onChange: setKind }}
+            />
             <CardGrid
                 ref={gridRef}
                 data={matches}

@@ -1,13 +1,13 @@
-import { useDeferredValue, useEffect, useMemo, useRef, useState } from 'react';
+import { useDeferredValue, useMemo, useState } from 'react';
 
 import { useManagerState } from 'App/AppContext';
 import { buildTokenSearchIndex, searchTokens } from 'Domain/Cards/tokenSearch';
+import { useScrollReset } from 'Interface/hooks/useScrollReset';
 
 export function useTokenIndex() {
     const tokens = useManagerState('cards', (state) => state.tokens);
     const [query, setQuery] = useState('');
     const [kind, setKind] = useState(null);
-    const gridRef = useRef(null);
 
     const deferredQuery = useDeferredValue(query);
     const searchIndex = useMemo(() => buildTokenSearchIndex(tokens), [tokens]);
@@ -15,10 +15,7 @@ export function useTokenIndex() {
         () => searchTokens(searchIndex, { query: deferredQuery, kind }),
         [searchIndex, deferredQuery, kind]
     );
-
-    useEffect(() => {
-        gridRef.current?.scrollToOffset({ offset: 0, animated: false });
-    }, [deferredQuery, kind]);
+    const gridRef = useScrollReset(matches);
 
     function clearFilters() {
         setQuery('');

@@ -6,8 +6,8 @@ import { describeSet } from 'Interface/format/describePrinting';
 import { seatColors } from 'res/themes';
 import { hashText } from 'Utils/hash';
 
-/** A set's code on a color of its own, its whole name, its date and its size. `children` follow them. */
-export function SetSummary({ set, style, children }) {
+/** A set's code on a color of its own, its whole name, its date, its size and an optional `note`. */
+export function SetSummary({ set, note, style }) {
     const { light, middle, dark } = seatColors[hashText(set.code) % seatColors.length];
 
     return (
@@ -19,11 +19,17 @@ export function SetSummary({ set, style, children }) {
             </View>
             <View style={styles.texts}>
                 <Text variant='strong'>{set.name}</Text>
-                <Text variant='caption' color='textSecondary'>
-                    {describeSet(set)}
-                </Text>
+                <View style={styles.captions}>
+                    <Text variant='caption' color='textSecondary'>
+                        {describeSet(set)}
+                    </Text>
+                    {Boolean(note) && (
+                        <Text variant='captionStrong' color='link'>
+                            {note}
+                        </Text>
+                    )}
+                </View>
             </View>
-            {children}
         </View>
     );
 }

@@ -12,5 +12,6 @@ export default StyleSheet.create({
         borderWidth: 1
     },
     code: { fontSize: 16, letterSpacing: 0.4 },
-    texts: { flex: 1 }
+    texts: { flex: 1 },
+    captions: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: 8 }
 });

@@ -1,6 +1,6 @@
 import { act, configure, fireEvent, renderHook, screen } from '@testing-library/react-native';
 
-import { CardIndex } from '..';
+import { CardIndex } from '../index';
 import { useCardBrowser } from '../useCardBrowser';
 import { createBulkFile } from 'test/cardServer/sampleCards';
 import { createRecord } from 'test/cardServer/sampleCards/createRecord';
@@ -16,7 +16,8 @@ let app;
 beforeEach(async () => {
     app = await createTestApp();
     app.network.publishBulkFile(createBulkFile(RECORDS));
-    jest.spyOn(app.managers.images, 'cacheImage').mockReturnValue(new Promise(() => {}));
+    // Thumbnails stay pending, so that no row updates outside of `act`.
+    jest.spyOn(app.managers.catalog, 'loadCard').mockReturnValue(new Promise(() => {}));
 });
 
 it('lists the cards once the first download completes', async () => {

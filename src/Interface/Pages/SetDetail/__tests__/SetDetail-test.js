@@ -1,6 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 
-import { SetDetail } from '..';
+import { SetDetail } from '../index';
 import { createTestApp } from 'test/createTestApp';
 import { renderInApp } from 'test/renderInApp';
 
