@@ -1,3 +1,9 @@
+import { systemClock } from './systemClock';
+import { waitForDuration } from 'Utils/time';
+
+const IDLE_POLL_INTERVAL_MS = 25;
+const IDLE_TIMEOUT_MS = 2000;
+
 /**
  * Voices in order of preference. The normal rate is 0.5 on iOS and 1 on Android. Android has no retro voice, so a
  * low pitch imitates one.
@@ -36,17 +42,31 @@ function selectVoiceOptions(voices, presets) {
  * Wraps @mhpdev/react-native-speech. Its `ducking` and `silentMode` options stay unset: on iOS they reconfigure the
  * shared audio session, which would end a recording.
  */
-export function createSpeechSynthesizer(speech, platform) {
+export function createSpeechSynthesizer(speech, platform, clock = systemClock) {
     let voiceOptions = null;
     let latestRequestId = 0;
+
+    /**
+     * Resolves false on timeout. Android's engine stays busy briefly after a stop, and while TalkBack speaks. The
+     * library holds a text that it receives then, and speaks it only after the following one.
+     */
+    async function waitUntilIdle() {
+        const deadline = clock.getTime() + IDLE_TIMEOUT_MS;
+        while (await speech.isSpeaking()) {
+            if (clock.getTime() >= deadline) return false;
+            await waitForDuration(clock, IDLE_POLL_INTERVAL_MS);
+        }
+        return true;
+    }
 
     /** Replaces the current utterance. */
     async function speakText(text) {
         const requestId = ++latestRequestId;
         try {
             voiceOptions ??= selectVoiceOptions(await speech.getAvailableVoices('en'), VOICE_PRESETS[platform.OS]);
-            if (requestId === latestRequestId) await speech.stop();
-            if (requestId === latestRequestId && voiceOptions) await speech.speak(text, voiceOptions);
+            if (!voiceOptions || requestId !== latestRequestId) return;
+            await speech.stop();
+            if ((await waitUntilIdle()) && requestId === latestRequestId) await speech.speak(text, voiceOptions);
         } catch {
             // The device has no working speech engine. Every spoken text is also displayed.
         }

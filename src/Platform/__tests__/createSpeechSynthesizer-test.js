@@ -9,6 +9,7 @@ function createSynthesizer(platformName, identifiers) {
     const utterances = [];
     const speech = {
         getAvailableVoices: async () => identifiers.map((identifier) => ({ identifier, language: 'en-US' })),
+        isSpeaking: async () => utterances.length > 0,
         speak: async (text, options) => utterances.push({ text, ...options }),
         stop: async () => utterances.splice(0)
     };
@@ -55,6 +56,46 @@ it('replaces the current utterance', async () => {
     await synthesizer.speakText('Tails');
 
     expect(utterances).toMatchObject([{ text: 'Tails' }]);
+});
+
+describe('while the engine is busy after a stop', () => {
+    beforeEach(() => jest.useFakeTimers());
+    afterEach(() => jest.useRealTimers());
+
+    async function speakWhileBusy(busyDurationMs) {
+        const fixture = createSynthesizer('android', ['en-us-x-iom-local']);
+        const idleTime = Date.now() + busyDurationMs;
+        fixture.speech.isSpeaking = async () => Date.now() < idleTime;
+        fixture.synthesizer.speakText('Heads');
+        await jest.advanceTimersByTimeAsync(0);
+        return fixture;
+    }
+
+    it('delays the text until the engine is idle', async () => {
+        const { utterances } = await speakWhileBusy(100);
+        expect(utterances).toEqual([]);
+
+        await jest.runAllTimersAsync();
+
+        expect(utterances).toMatchObject([{ text: 'Heads' }]);
+    });
+
+    it('drops the text after a timeout', async () => {
+        const { utterances } = await speakWhileBusy(60000);
+
+        await jest.runAllTimersAsync();
+
+        expect(utterances).toEqual([]);
+    });
+
+    it('drops the text when speech is stopped', async () => {
+        const { synthesizer, utterances } = await speakWhileBusy(100);
+
+        await synthesizer.stopSpeaking();
+        await jest.runAllTimersAsync();
+
+        expect(utterances).toEqual([]);
+    });
 });
 
 it('drops a text that is stopped while the voices load', async () => {
