@@ -36,3 +36,7 @@ it.each(['backup_rules.xml', 'data_extraction_rules.xml'])('excludes DOWNLOAD_DI
 
     expect([...new Set(exclusions)]).toEqual([`<exclude domain="file" path="${DOWNLOAD_DIRECTORY}" />`]);
 });
+
+it('includes AsyncStorage, which holds the settings, in iOS backups', () => {
+    expect(readProjectFile('ios/Spellslip/Info.plist')).toMatch(/RCTAsyncStorageExcludeFromBackup<\/key>\s*<false\/>/);
+});
