@@ -7,6 +7,7 @@ export { Chip } from './Components/Chip';
 export { Dialog } from './Components/Dialog';
 export { DieShape } from './Components/DieShape';
 export { EmptyState } from './Components/EmptyState';
+export { FacePanel } from './Components/FacePanel';
 export { FactRow } from './Components/FactRow';
 export { GlyphShape } from './Components/GlyphShape';
 export { Icon } from './Components/Icon';

@@ -1,28 +1,13 @@
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { useWindowDimensions } from 'react-native';
 
 import styles from './style';
 import { CARD_ASPECT_RATIO } from 'Constants/cards';
-import { ButtonRow, Dialog, ManaText, Text } from 'Interface/Components';
+import { ButtonRow, Dialog, FacePanel } from 'Interface/Components';
 import { useCard } from 'Interface/hooks/useCard';
 import { CardImage } from 'Interface/Widgets';
 
 const IMAGE_HEIGHT_FRACTION = 0.4;
-
-function FaceText({ face }) {
-    const stats = face.power === null ? face.loyalty : `${face.power}/${face.toughness}`;
-    return (
-        <View>
-            <View style={styles.typeRow}>
-                <Text variant='captionStrong' style={styles.typeLine}>
-                    {[face.typeLine, stats].filter(Boolean).join(' · ')}
-                </Text>
-                <ManaText>{face.manaCost}</ManaText>
-            </View>
-            <ManaText variant='caption'>{face.text}</ManaText>
-        </View>
-    );
-}
 
 /** One card of an on-screen draft. Closes with true when the player picks it. */
 export function DraftCard({ setCard, isPickable, onClose }) {
@@ -46,7 +31,7 @@ export function DraftCard({ setCard, isPickable, onClose }) {
                 style={styles.image}
             />
             {card?.faces.map((face, index) => (
-                <FaceText key={index} face={face} />
+                <FacePanel key={index} face={face} />
             ))}
         </Dialog>
     );

@@ -4,14 +4,13 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 
 import { CardPicture } from './CardPicture';
-import { FacePanel } from './FacePanel';
 import { MadeTokens } from './MadeTokens';
 import { PrintingCredit } from './PrintingCredit';
 import { PrintingStrip } from './PrintingStrip';
 import { SeatArtLink } from './SeatArtLink';
 import styles from './style';
 import { useManagers, useManagerState } from 'App/AppContext';
-import { IconButton, Page, SegmentedControl } from 'Interface/Components';
+import { FacePanel, IconButton, Page, SegmentedControl } from 'Interface/Components';
 import { PrintControls, PrintProgress } from 'Interface/Widgets';
 
 const PRINT_PARTS = ['whole', 'art', 'text'];

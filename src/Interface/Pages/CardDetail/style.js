@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 
-import { colors, radii, sizes } from 'res/themes';
+import { sizes } from 'res/themes';
 
 export const SIDE_GAP = 10;
 
@@ -8,7 +8,6 @@ const MAX_CONTENT_WIDTH = 1080;
 
 export default StyleSheet.create({
     fill: { flex: 1 },
-    shrinking: { flexShrink: 1 },
     content: {
         width: '100%',
         maxWidth: MAX_CONTENT_WIDTH,
@@ -24,22 +23,5 @@ export default StyleSheet.create({
     sides: { flexDirection: 'row', alignSelf: 'center', gap: SIDE_GAP },
     side: { alignItems: 'center', justifyContent: 'center' },
     turnedImage: { transform: [{ rotate: '90deg' }] },
-    face: { gap: 8, paddingVertical: 12 },
-    faceHeading: {
-        flexDirection: 'row',
-        flexWrap: 'wrap',
-        alignItems: 'center',
-        justifyContent: 'space-between',
-        columnGap: 12
-    },
-    stats: {
-        alignSelf: 'flex-end',
-        paddingHorizontal: 12,
-        paddingVertical: 4,
-        borderRadius: radii.button,
-        borderWidth: 1,
-        borderColor: colors.selected,
-        backgroundColor: colors.inset
-    },
     strip: { gap: 12, paddingBottom: 4 }
 });

@@ -2,7 +2,9 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import styles from './style';
-import { ManaText, Panel, Text } from 'Interface/Components';
+import { ManaText } from '../ManaText';
+import { Panel } from '../Panel';
+import { Text } from '../Text';
 
 function describeStats({ typeLine, power, toughness, loyalty }, t) {
     if (power !== null) return `${power}/${toughness}`;
