@@ -1,7 +1,7 @@
 import pluralize from 'pluralize';
 
 import { findSimilarCardIds } from './findSimilarCardIds';
-import { buildNameTable, includesAll, listRowsByRank, rankNames, RANKS, splitQuery } from './nameSearch';
+import { buildNameTable, includesAll, isNameMatch, listRowsByRank, rankNames, RANKS, splitQuery } from './nameSearch';
 import { normalizeText } from 'Utils/text';
 import { mapInSteps } from 'Utils/timeSlicing';
 
@@ -51,7 +51,7 @@ function rankCards(searchIndex, words) {
     const ranks = rankNames(searchIndex.nameTable, words);
     for (const { rows } of findTypeGroups(searchIndex, words)) {
         rows.forEach((row) => {
-            if (ranks[row] === 0 || ranks[row] > RANKS.typeLine) ranks[row] = RANKS.typeLine;
+            if (!isNameMatch(ranks[row])) ranks[row] = RANKS.otherFields;
         });
     }
     return ranks;

@@ -1,11 +1,16 @@
 import { normalizeText } from 'Utils/text';
 
 /** A lower rank is a better match. A row that does not match has the rank 0. */
-export const RANKS = { exactName: 1, namePrefix: 2, wordPrefixes: 3, typeLine: 4, substrings: 5 };
+export const RANKS = { exactName: 1, namePrefix: 2, wordPrefixes: 3, otherFields: 4, substrings: 5 };
 
-/** A shorter query is part of most names, so it matches only at the start of a name. */
+/** A shorter query is part of most names, so when any names start with it, only those match. */
 const MIN_SUBSTRING_QUERY_LENGTH = 3;
 const ROW_SEPARATOR = '\n';
+
+/** Returns true for the ranks that are better than `RANKS.otherFields`. */
+export function isNameMatch(rank) {
+    return rank !== 0 && rank < RANKS.otherFields;
+}
 
 export function splitQuery(query) {
     return normalizeText(query).split(' ').filter(Boolean);
@@ -44,14 +49,23 @@ function findRows({ text, offsets }, substring) {
     return rows;
 }
 
+/** Returns the rows of `nameTable` that can match `words`, a non-empty result of `splitQuery`. */
+export function findCandidateRows(nameTable, words) {
+    const compactQuery = words.join('');
+    if (compactQuery.length < MIN_SUBSTRING_QUERY_LENGTH) {
+        const prefixRows = findRows(nameTable, ROW_SEPARATOR + compactQuery);
+        if (prefixRows.length > 0) return prefixRows;
+    }
+    const longestWord = words.reduce((longest, word) => (word.length > longest.length ? word : longest));
+    return findRows(nameTable, longestWord);
+}
+
 /** Returns the rank of each row of `nameTable`. `words` is a non-empty result of `splitQuery`. */
 export function rankNames(nameTable, words) {
     const { searchNames, compactNames } = nameTable;
     const query = words.join(' ');
     const compactQuery = words.join('');
     const wordPrefixes = words.map((word) => ` ${word}`);
-    const longestWord = words.reduce((longest, word) => (word.length > longest.length ? word : longest));
-    const requiredText = compactQuery.length < MIN_SUBSTRING_QUERY_LENGTH ? ROW_SEPARATOR + compactQuery : longestWord;
 
     function rankRow(row) {
         const compactName = compactNames[row];
@@ -62,7 +76,7 @@ export function rankNames(nameTable, words) {
     }
 
     const ranks = new Uint8Array(searchNames.length);
-    findRows(nameTable, requiredText).forEach((row) => {
+    findCandidateRows(nameTable, words).forEach((row) => {
         ranks[row] = rankRow(row);
     });
     return ranks;

@@ -1,5 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
-import { View } from 'react-native';
+import { Keyboard, View } from 'react-native';
 
 import styles, { COLUMN_GAP } from './style';
 import { useLayoutSize } from 'Interface/hooks/useLayoutSize';
@@ -23,6 +23,7 @@ function SizedGrid({ width, cardSize = 'small', renderCard, ...listProps }) {
             renderItem={({ item }) => <View style={styles.cell}>{renderCard(item, itemWidth)}</View>}
             maintainVisibleContentPosition={{ disabled: true }}
             keyboardShouldPersistTaps='handled'
+            onScrollBeginDrag={Keyboard.dismiss}
             contentContainerStyle={styles.content}
             ListHeaderComponentStyle={styles.fullRow}
             ListEmptyComponentStyle={styles.fullRow}

@@ -1,7 +1,6 @@
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard } from 'react-native';
 
 import { createItemSearch } from 'Domain/Cards/Search/nameSearch';
 import { CardGrid, EmptyState, Page, ResultCount, SearchBar } from 'Interface/Components';
@@ -37,7 +36,6 @@ function PrintingBrowser({ card, printingId }) {
                 ref={gridRef}
                 data={matches}
                 renderCard={renderCard}
-                onScrollBeginDrag={Keyboard.dismiss}
                 ListHeaderComponent={
                     matches.length > 0 && (
                         <ResultCount>{t('cards.printingCount', { count: matches.length })}</ResultCount>

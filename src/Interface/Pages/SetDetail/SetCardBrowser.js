@@ -1,6 +1,6 @@
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, View } from 'react-native';
+import { View } from 'react-native';
 
 import styles from './style';
 import { useSetCardBrowser } from './useSetCardBrowser';
@@ -44,7 +44,6 @@ export function SetCardBrowser({ set, setCards }) {
                 ref={gridRef}
                 data={matches}
                 renderCard={(setCard, width) => <SetCardTile setCard={setCard} width={width} />}
-                onScrollBeginDrag={Keyboard.dismiss}
                 ListHeaderComponent={matches.length === setCards.length ? <SetHeader set={set} /> : resultCount}
                 ListEmptyComponent={
                     <EmptyState

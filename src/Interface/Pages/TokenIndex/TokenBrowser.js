@@ -1,6 +1,5 @@
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useTranslation } from 'react-i18next';
-import { Keyboard } from 'react-native';
 
 import { DealSettings } from './DealSettings';
 import { MissingDataNotice } from './MissingDataNotice';
@@ -28,16 +27,18 @@ function NoResults({ query, onClearFilters }) {
 
 export function TokenBrowser() {
     const { t } = useTranslation();
-    const { query, setQuery, kind, setKind, matches, isSearching, gridRef, clearFilters } = useTokenIndex();
+    const { query, setQuery, kind, setKind, matches, isApproximate, gridRef, clearFilters } = useTokenIndex();
+    const isSearching = query.trim() !== '';
+    const summary = isApproximate
+        ? t('cards.index.approximate')
+        : t('tokens.index.resultCount', { count: matches.length });
     const kindOptions = [null, ...TOKEN_KINDS].map((value) => ({ value, label: t(`tokens.kinds.${value ?? 'all'}`) }));
 
     const header = (
         <>
             <MissingDataNotice />
             {!isSearching && <DealSettings />}
-            {isSearching && matches.length > 0 && (
-                <ResultCount>{t('tokens.index.resultCount', { count: matches.length })}</ResultCount>
-            )}
+            {isSearching && matches.length > 0 && <ResultCount>{summary}</ResultCount>}
         </>
     );
 
@@ -54,7 +55,6 @@ export function TokenBrowser() {
                 data={matches}
                 keyExtractor={({ token }) => token.id}
                 renderCard={({ token, artist }, width) => <TokenTile token={token} artist={artist} width={width} />}
-                onScrollBeginDrag={Keyboard.dismiss}
                 ListHeaderComponent={header}
                 ListEmptyComponent={<NoResults query={query} onClearFilters={clearFilters} />}
             />

@@ -1,7 +1,7 @@
-import { useDeferredValue, useMemo, useState } from 'react';
+import { useMemo, useState } from 'react';
 
 import { useManagerState } from 'App/AppContext';
-import { buildTokenSearchIndex, searchTokens } from 'Domain/Cards/tokenSearch';
+import { buildTokenSearchIndex, searchTokens } from 'Domain/Cards/Search/tokenSearch';
 import { useScrollReset } from 'Interface/hooks/useScrollReset';
 
 export function useTokenIndex() {
@@ -9,11 +9,10 @@ export function useTokenIndex() {
     const [query, setQuery] = useState('');
     const [kind, setKind] = useState(null);
 
-    const deferredQuery = useDeferredValue(query);
     const searchIndex = useMemo(() => buildTokenSearchIndex(tokens), [tokens]);
-    const matches = useMemo(
-        () => searchTokens(searchIndex, { query: deferredQuery, kind }),
-        [searchIndex, deferredQuery, kind]
+    const { matches, isApproximate } = useMemo(
+        () => searchTokens(searchIndex, { query, kind }),
+        [searchIndex, query, kind]
     );
     const gridRef = useScrollReset(matches);
 
@@ -22,5 +21,5 @@ export function useTokenIndex() {
         setKind(null);
     }
 
-    return { query, setQuery, kind, setKind, matches, isSearching: deferredQuery.trim() !== '', gridRef, clearFilters };
+    return { query, setQuery, kind, setKind, matches, isApproximate, gridRef, clearFilters };
 }

@@ -1,25 +1,30 @@
 import { buildTokenSearchIndex, searchTokens } from '../tokenSearch';
 
-function createToken(name, { stats, artists = [], kinds = ['creature'] } = {}) {
+function createToken(name, { stats, artists = [], kinds = ['creature'], ...faceFields } = {}) {
     const [power = null, toughness = null] = stats?.split('/') ?? [];
-    return { id: stats ? `${name} ${stats}` : name, face: { name, power, toughness }, artists, kinds };
+    const face = { name, typeLine: 'Token', power, toughness, colors: [], keywords: [], ...faceFields };
+    return { id: stats ? `${name} ${stats}` : name, face, artists, kinds };
 }
 
 const TOKENS = [
     createToken('Treasure', { kinds: ['artifact'], artists: ['Sample Studio A', 'Zoë Q. T. Exemplaire'] }),
     createToken('Zombie Army', { stats: '0/0' }),
-    createToken('Zombie', { stats: '2/2', artists: ['Sample Studio A'] }),
-    createToken('Pirate'),
+    createToken('Zombie', { stats: '2/2', colors: ['B'], artists: ['Sample Studio A'] }),
+    createToken('Pirate', { keywords: ['Menace'] }),
     createToken('Zombie', { stats: '*/*' }),
     createToken('Ajani’s Pridemate'),
     createToken('Assembly-Worker', { kinds: ['creature', 'artifact'] }),
     createToken('Giant Rat'),
     createToken('Rat'),
+    createToken('Cat Soldier'),
+    createToken('Cat'),
+    createToken('Wicked', { kinds: ['enchantment'], typeLine: 'Token Enchantment — Aura Role' }),
     createToken('50/50 (Coin) 🪙')
 ];
 const searchIndex = buildTokenSearchIndex(TOKENS);
 
-const findIds = (query, kind = null) => searchTokens(searchIndex, { query, kind }).map(({ token }) => token.id);
+const runSearch = (query, kind = null) => searchTokens(searchIndex, { query, kind });
+const findIds = (query, kind) => runSearch(query, kind).matches.map(({ token }) => token.id);
 
 it('keeps every token in order for a blank query', () => {
     expect(findIds('  ')).toEqual(TOKENS.map(({ id }) => id));
@@ -33,6 +38,10 @@ it('ranks the start of a word before its middle', () => {
     expect(findIds('rat')).toEqual(['Rat', 'Giant Rat', 'Pirate']);
 });
 
+it('ranks the singular of a plural first', () => {
+    expect(findIds('cats')).toEqual(['Cat', 'Cat Soldier']);
+});
+
 it.each([
     ["AJANI'S", 'Ajani’s Pridemate'],
     ['ajanis  pride', 'Ajani’s Pridemate'],
@@ -40,10 +49,16 @@ it.each([
     ['worker assembly', 'Assembly-Worker'],
     ['tréasure', 'Treasure'],
     ['treasures', 'Treasure'],
+    ['Treasure tokens', 'Treasure'],
+    ['black zombie', 'Zombie 2/2'],
+    ['pirate with menace', 'Pirate'],
+    ['wicked role', 'Wicked'],
     ['zoe', 'Treasure'],
+    ['ex', 'Treasure'],
     ['exempl', 'Treasure'],
     ['zombie sample', 'Zombie 2/2'],
     ['2/2 zombies', 'Zombie 2/2'],
+    ['2-2 zombie', 'Zombie 2/2'],
     ['zombie 2/', 'Zombie 2/2'],
     ['X / X', 'Zombie */*'],
     ['50/50 (', '50/50 (Coin) 🪙'],
@@ -53,7 +68,14 @@ it.each([
 });
 
 it('reports the artist who matched', () => {
-    expect(searchTokens(searchIndex, { query: 'zoe', kind: null })[0].artist).toBe('Zoë Q. T. Exemplaire');
+    expect(runSearch('zoe').matches[0].artist).toBe('Zoë Q. T. Exemplaire');
+});
+
+it.each([
+    ['Tresure', 'Treasure'],
+    ['2/2 zombei', 'Zombie 2/2']
+])('suggests a token for the misspelled "%s"', (query, expectedId) => {
+    expect(runSearch(query)).toMatchObject({ matches: [{ token: { id: expectedId } }], isApproximate: true });
 });
 
 it('does not combine the names of two artists', () => {
