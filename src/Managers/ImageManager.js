@@ -21,7 +21,9 @@ export function createImageManager({ adapters, catalog }) {
         storedBytes: 0,
         /** @type {{ completedCount: number, totalCount: number } | null} */
         tokenArtProgress: null,
-        tokenArtError: null
+        tokenArtError: null,
+        /** The number of images that the last complete token art download could not get. */
+        skippedTokenArtCount: 0
     }));
     const limitUrgent = pLimit(URGENT_CONCURRENCY);
     const limitVisible = pLimit(VISIBLE_CONCURRENCY);

@@ -43,6 +43,9 @@ export default {
         await downloadCardData(app);
         await scrollToText(app, 'Download all token art');
         await captureScreenshot('ready');
+        await setManagerState(app, 'images', { skippedTokenArtCount: 3 });
+        await captureScreenshot('artSkipped');
+        await setManagerState(app, 'images', { skippedTokenArtCount: 0 });
         await setManagerState(app, 'catalog', { updateError: 'truncated', isUpToDate: false });
         await captureScreenshot('failed');
         await setManagerState(app, 'catalog', { updateError: null, update: { ...PROGRESS, phase: 'importing' } });

@@ -38,12 +38,18 @@ export function createTokenArtDownloader({ store, files, catalog, getCachedPath,
         const { sources } = await findMissingTokenArt(options);
         const totalCount = sources.length;
         let completedCount = 0;
+        let skippedCount = 0;
 
+        /** One bad reply is counted. Any other failure would repeat for every image, so it ends the download. */
         async function handleFailure(error) {
+            if (REPLY_ERROR_CODES.includes(error.code)) {
+                skippedCount++;
+                return;
+            }
             const tokenArtError = await getDownloadErrorCode(error, files);
             if (signal.aborted) return;
             store.setState({ tokenArtError });
-            if (!REPLY_ERROR_CODES.includes(error.code)) cancelTokenArtDownload();
+            cancelTokenArtDownload();
         }
 
         async function runWorker() {
@@ -54,9 +60,11 @@ export function createTokenArtDownloader({ store, files, catalog, getCachedPath,
             }
         }
 
-        store.setState({ tokenArtError: null });
+        store.setState({ tokenArtError: null, skippedTokenArtCount: 0 });
         await Promise.all(Array.from({ length: WORKER_COUNT }, runWorker));
-        if (!signal.aborted) cancelTokenArtDownload();
+        if (signal.aborted) return;
+        controller = null;
+        store.setState({ tokenArtProgress: null, skippedTokenArtCount: skippedCount });
     }
 
     return {

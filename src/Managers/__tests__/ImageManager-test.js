@@ -124,6 +124,11 @@ it('removes every downloaded image', async () => {
 });
 
 describe('downloading all token art', () => {
+    function refuseFirstImage(network) {
+        network.interceptRequest = (url, sendRequest) =>
+            url === network.requests[0].url ? new Response('', { status: 404 }) : sendRequest();
+    }
+
     it('leaves nothing missing', async () => {
         const { images } = await createDownloadedFixture();
         expect(await images.estimateMissingTokenArtBytes()).toBeGreaterThan(0);
@@ -154,12 +159,20 @@ describe('downloading all token art', () => {
 
     it('continues past an image that the server lacks', async () => {
         const { images, network } = await createDownloadedFixture();
-        network.interceptRequest = (url, sendRequest) =>
-            url === network.requests[0].url ? new Response('', { status: 404 }) : sendRequest();
+        refuseFirstImage(network);
 
         await images.downloadTokenArt();
 
         expect(await images.estimateMissingTokenArtBytes()).toBe(14000);
+    });
+
+    it('counts an image that the server lacks, without an error', async () => {
+        const { images, network } = await createDownloadedFixture();
+        refuseFirstImage(network);
+
+        await images.downloadTokenArt();
+
+        expect(images.store.getState()).toMatchObject({ skippedTokenArtCount: 1, tokenArtError: null });
     });
 
     it('can be cancelled', async () => {

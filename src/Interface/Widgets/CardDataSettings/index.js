@@ -15,9 +15,11 @@ function ErrorBanner({ errorCode, hasKeptData = false }) {
 
 /** The content of the card data Section of Settings. */
 export function CardDataSettings() {
+    const { t } = useTranslation();
     const isReady = useManagerState('catalog', (state) => state.status === 'ready');
     const updateError = useManagerState('catalog', (state) => state.updateError);
     const tokenArtError = useManagerState('images', (state) => state.tokenArtError);
+    const skippedCount = useManagerState('images', (state) => state.skippedTokenArtCount);
 
     return (
         <>
@@ -30,6 +32,13 @@ export function CardDataSettings() {
                 <ErrorBanner errorCode={updateError} hasKeptData={isReady && updateError !== 'unreadable'} />
             )}
             {tokenArtError && tokenArtError !== updateError && <ErrorBanner errorCode={tokenArtError} />}
+            {skippedCount > 0 && (
+                <Banner
+                    tone='warning'
+                    title={t('catalog.tokenArt.skipped', { count: skippedCount })}
+                    message={t('catalog.tokenArt.skippedAdvice')}
+                />
+            )}
         </>
     );
 }
