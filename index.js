@@ -13,7 +13,6 @@ import Permissions from 'react-native-permissions';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import shareLibrary from 'react-native-share';
 import TcpSocket from 'react-native-tcp-socket';
-import * as visionCamera from 'react-native-vision-camera';
 
 import { App } from './App';
 import { name as appName } from './app.json';
@@ -60,7 +59,7 @@ const startup = startApp({
         createBleManager: () => new BleManager(),
         clock: systemClock
     }),
-    camera: createCameraAdapter(visionCamera),
+    camera: createCameraAdapter(() => require('react-native-vision-camera')),
     appState: AppState,
     backHandler: BackHandler
 });

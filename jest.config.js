@@ -1,7 +1,10 @@
 const ES_MODULE_PACKAGES = [
     '(jest-)?react-native[^/]*',
+    '@dr.pogodin',
+    '@mhpdev',
     '@react-native[^/]*',
     '@react-navigation',
+    '@sayem314',
     '@shopify',
     'double-metaphone',
     'lucide-react-native',
@@ -9,6 +12,8 @@ const ES_MODULE_PACKAGES = [
     'standard-navigation',
     'yocto-queue'
 ];
+
+const ENTRY_POINT_TEST = '<rootDir>/__tests__/index-test.js';
 
 const sharedConfig = {
     transform: { '\\.(m?js|tsx?)$': 'babel-jest' },
@@ -24,14 +29,19 @@ module.exports = {
             displayName: 'logic',
             testEnvironment: 'node',
             testMatch: ['<rootDir>/**/*-test.js'],
-            testPathIgnorePatterns: ['/node_modules/', '<rootDir>/src/Interface/', '<rootDir>/test/e2e/']
+            testPathIgnorePatterns: [
+                '/node_modules/',
+                '<rootDir>/src/Interface/',
+                '<rootDir>/test/e2e/',
+                ENTRY_POINT_TEST
+            ]
         },
         {
             ...sharedConfig,
             displayName: 'interface',
             preset: '@react-native/jest-preset',
             resolver: 'react-native-reanimated/jest/resolver',
-            testMatch: ['<rootDir>/src/Interface/**/*-test.js'],
+            testMatch: ['<rootDir>/src/Interface/**/*-test.js', ENTRY_POINT_TEST],
             setupFiles: ['react-native-gesture-handler/jestSetup.js', '@shopify/flash-list/jestSetup.js']
         }
     ]

@@ -40,7 +40,7 @@ export async function createPreviewEnvironment() {
         linking: Linking,
         graphics: createBrowserGraphics(),
         printerTransports: printerSimulator.printerTransports,
-        camera: createCameraAdapter(visionCamera),
+        camera: createCameraAdapter(() => visionCamera),
         appState: createFakeAppState(),
         backHandler: createFakeBackHandler(),
         permissions: createFakePermissions(),

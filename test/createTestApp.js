@@ -55,7 +55,7 @@ export async function createTestApp({
         linking: { openURL: async () => {} },
         graphics: nodeGraphics,
         printerTransports: printerSimulator.printerTransports,
-        camera: createCameraAdapter(visionCamera),
+        camera: createCameraAdapter(() => visionCamera),
         appState: createFakeAppState(),
         backHandler: createFakeBackHandler(),
         permissions: createFakePermissions(),

@@ -35,13 +35,17 @@ async function saveUprightPhoto(photo) {
     }
 }
 
-/** Wraps react-native-vision-camera. */
-export function createCameraAdapter({ Camera, CommonResolutions, getDefaultCameraDevice, usePhotoOutput }) {
+/**
+ * Wraps react-native-vision-camera, which `loadLibrary` returns. It is not called at launch, because importing the
+ * library connects to the system's camera service.
+ */
+export function createCameraAdapter(loadLibrary) {
     /**
      * A preview of `device` that covers the view. It requires the camera permission. While the session is running,
      * `ref.current.capturePhoto()` resolves with a CapturedPhoto.
      */
     function CameraView({ ref, device, isActive, onRunningChange, onError, style }) {
+        const { Camera, CommonResolutions, usePhotoOutput } = loadLibrary();
         const cameraRef = useRef(null);
         const [isRunning, setIsRunning] = useState(false);
         const photoOutput = usePhotoOutput({ targetResolution: CommonResolutions.FHD_4_3, containerFormat: 'jpeg' });
@@ -86,6 +90,6 @@ export function createCameraAdapter({ Camera, CommonResolutions, getDefaultCamer
     return {
         CameraView,
         /** Resolves with the `device` for CameraView, or undefined when there is no back camera. */
-        findDevice: () => getDefaultCameraDevice('back')
+        findDevice: () => loadLibrary().getDefaultCameraDevice('back')
     };
 }

@@ -22,6 +22,8 @@ export function InputBox({ icon, trailing, hasError = false, onBlur, ...inputPro
                 maxFontSizeMultiplier={sizes.maxFontScale}
                 placeholderTextColor={colors.textSecondary}
                 selectionColor={colors.accentStart}
+                // iOS brings a multiline field above the keyboard only when the field does not scroll by itself.
+                scrollEnabled={!inputProps.multiline}
                 onFocus={() => setIsFocused(true)}
                 onBlur={handleBlur}
                 style={[styles.input, inputProps.multiline && styles.multilineInput]}

@@ -1,5 +1,6 @@
 import { Text as NativeText } from 'react-native';
 
+import { LiveText } from './LiveText';
 import styles from './style';
 import { colors, sizes } from 'res/themes';
 
@@ -9,8 +10,9 @@ import { colors, sizes } from 'res/themes';
  * @param {keyof colors} [props.color]
  */
 export function Text({ variant = 'body', color = 'textPrimary', isCentered = false, style, ...textProps }) {
+    const TextComponent = textProps['aria-live'] ? LiveText : NativeText;
     return (
-        <NativeText
+        <TextComponent
             maxFontSizeMultiplier={sizes.maxFontScale}
             style={[styles[variant], { color: colors[color] }, isCentered && styles.centered, style]}
             {...textProps}
