@@ -56,6 +56,8 @@ export function CardPage({ card, printing }) {
     const isTablet = useManagerState('navigation', (state) => state.isTablet);
     const { width, height } = useWindowDimensions();
     const isLandscape = width > height;
+    // The two sides of a double-faced card need the whole width of an upright tablet.
+    const hasColumns = isTablet && (isLandscape || printing.images.length < 2);
     const [part, setPart] = useState('whole');
     const scrollRef = useRef(null);
     const openViewer = () => navigation.openOverlay('CardViewer', { card, artwork: printing });
@@ -75,12 +77,12 @@ export function CardPage({ card, printing }) {
             isWide
         >
             <ScrollView ref={scrollRef} contentContainerStyle={styles.content}>
-                <View style={isTablet ? styles.columns : styles.stack}>
-                    <View style={[styles.pictureColumn, isTablet && styles.fill]}>
+                <View style={hasColumns ? styles.columns : styles.stack}>
+                    <View style={[styles.pictureColumn, hasColumns && styles.fill]}>
                         <CardPicture card={card} printing={printing} part={part} onPress={openViewer} />
                         <PrintingCredit printing={printing} />
                     </View>
-                    <View style={[styles.stack, isTablet && styles.fill]}>
+                    <View style={[styles.stack, hasColumns && styles.fill]}>
                         {card.faces.map((face, index) => (
                             <FacePanel key={index} face={face} />
                         ))}

@@ -13,7 +13,8 @@ import { CardImage, PrintPreview } from 'Interface/Widgets';
 
 const PHONE_HEIGHT_FRACTION = 0.4;
 const TABLET_HEIGHT_FRACTION = 0.58;
-const PREVIEW_WIDTH_FRACTION = 0.85;
+const PHONE_PREVIEW_WIDTH = 264;
+const TABLET_PREVIEW_WIDTH = 400;
 
 /** Every printed side in one row, at one height. A sideways image is turned upright. */
 function CardSides({ card, printing, maxWidth, onPress }) {
@@ -55,12 +56,15 @@ function CardSides({ card, printing, maxWidth, onPress }) {
 
 /** The card itself, or a preview of the paper when only one `part` of it prints. */
 export function CardPicture({ card, printing, part, onPress }) {
+    const previewWidth = useManagerState('navigation', (state) =>
+        state.isTablet ? TABLET_PREVIEW_WIDTH : PHONE_PREVIEW_WIDTH
+    );
     const [size, handleLayout] = useLayoutSize();
     const content = { type: 'card', cardId: card.id, printingId: printing.printingId, part };
 
     return (
         <View onLayout={handleLayout} style={styles.picture}>
-            {part !== 'whole' && size && <PrintPreview content={content} width={size.width * PREVIEW_WIDTH_FRACTION} />}
+            {part !== 'whole' && size && <PrintPreview content={content} width={Math.min(size.width, previewWidth)} />}
             {part === 'whole' && size && (
                 <CardSides card={card} printing={printing} maxWidth={size.width} onPress={onPress} />
             )}
