@@ -97,28 +97,50 @@ it('prints every Treachery identity without a hidden one reaching the document o
     expect(secrets.filter((secret) => output.includes(secret.toLowerCase()))).toEqual([]);
 });
 
-it('shows a hidden role only during the hold, and on the seat once it is unveiled', async () => {
+it('passes the device to every seat, the Leader included, without a printer', async () => {
     const app = await startTreachery();
     await forgetPrinter(app);
-    await expectVisible(findButton(app, 'Pass to seat 1'));
-    const seatNumber = await findSeatNumber(app, 'traitor');
-    await app.page.getByTestId(`identity-row-${seatNumber}`).tap();
+    const leaderSeatNumber = await findSeatNumber(app, 'leader');
+
+    for (let seatNumber = 1; seatNumber <= 5; seatNumber++) {
+        await app.tapButton(`Pass to seat ${seatNumber}`);
+        if (seatNumber !== leaderSeatNumber) {
+            await holdIdentity(app);
+            await app.touch.releasePoints();
+        }
+        await app.tapButton('Done');
+    }
+
+    await expectVisible(findButton(app, 'Go to the board'));
+});
+
+it('shows a hidden role only during the hold, and never to a screen reader', async () => {
+    const app = await startTreachery();
+    await app.page.getByTestId(`identity-row-${await findSeatNumber(app, 'traitor')}`).tap();
 
     await holdIdentity(app);
     await expectText(app.page.getByTestId('identity-role'), 'Traitor');
     expect(await app.page.locator('body').ariaSnapshot()).not.toContain('Traitor');
     await app.touch.releasePoints();
-    await expectHidden(app.page.getByText('Traitor'));
 
-    await app.tapButton('Done');
+    await expectHidden(app.page.getByText('Traitor'));
+});
+
+it('shows an unveiled role on its seat', async () => {
+    const app = await startTreachery();
+    const seatNumber = await findSeatNumber(app, 'traitor');
+
     await unveilSeat(app, seatNumber);
+    await app.tapButton('Done');
+    await app.tapButton('Back');
+
     await expectText(findSeatPart(app, seatNumber, 'role'), 'Traitor');
 });
 
 it('plans a chaos draft and prints its first pack behind a header', async () => {
     const app = await openModeByVoice('chaos draft');
     await selectOption(app, 'Players', '8');
-    await expectText(app.page.getByTestId('draft-estimate'), '360cards33.8 mof paper~6 minto print');
+    await expectText(app.page.getByTestId('draft-estimate'), '360cards~33.8 mof paper~6 minto print');
 
     await app.tapButton('Print packs');
 

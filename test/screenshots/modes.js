@@ -40,6 +40,7 @@ export default {
         await waitForImage(app);
         await captureScreenshot('ongoing');
         await app.tapButton('Abandon');
+        await waitForImage(app);
         await captureScreenshot('abandoned');
 
         await app.tapButton('Back');
@@ -123,6 +124,11 @@ export default {
         await captureScreenshot('printing');
         await app.findText('The printer is out of paper').waitFor();
         await captureScreenshot('paperOut');
+        await app.page.evaluate(() => {
+            const { printQueue } = window.preview.managers;
+            printQueue.removeJob(printQueue.store.getState().jobs.at(-1).id);
+        });
+        await captureScreenshot('removedJob');
         await app.tapButton('End draft');
         await captureScreenshot('end');
     },

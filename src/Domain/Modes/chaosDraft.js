@@ -73,7 +73,15 @@ export function isDraftInQueue({ requestId }, queue) {
     return getRequestProgress(queue, requestId).totalCount > 1;
 }
 
+/** Counts by the remaining headers, so that removing a card from a later pack does not change the result. */
 export function countPrintedPacks({ sets, requestId }, unprintedJobs) {
-    const remainingJobCount = unprintedJobs.filter((job) => job.requestId === requestId).length;
-    return sets.length - Math.ceil(remainingJobCount / JOBS_PER_PACK);
+    const contentTypes = unprintedJobs.filter((job) => job.requestId === requestId).map((job) => job.content.type);
+    const waitingPackCount = contentTypes.filter((type) => type === 'header').length;
+    const startedPackCount = contentTypes[0] === 'card' ? 1 : 0;
+    return Math.max(0, sets.length - waitingPackCount - startedPackCount);
+}
+
+/** Returns the number of the draft's jobs that left `queue` without printing. */
+export function countRemovedJobs({ sets, requestId }, queue) {
+    return sets.length * JOBS_PER_PACK - getRequestProgress(queue, requestId).totalCount;
 }

@@ -29,6 +29,14 @@ export function getMinPlayerCount(mode) {
     return mode === 'treachery' ? MIN_TREACHERY_PLAYER_COUNT : MIN_PLAYER_COUNT;
 }
 
+/** Returns the mode-specific new-game options of `game`, with the defaults for those of other modes. */
+export function getModeOptions(game) {
+    return {
+        archenemyIndex: getModeState(game, 'archenemy')?.archenemyIndex ?? 0,
+        isRolesOnly: getModeState(game, 'treachery')?.identities[0].identityId === null
+    };
+}
+
 /** Returns the new-game `options` with enough players for their mode, and the archenemy in an existing seat. */
 export function clampGameOptions(options) {
     const playerCount = Math.max(options.playerCount, getMinPlayerCount(options.mode));

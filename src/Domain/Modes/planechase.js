@@ -6,8 +6,9 @@ import { pickItem, shuffleItems } from 'Utils/random';
 const DECK_SIZE = 40;
 const MAX_PHENOMENON_COUNT = 4;
 
-/** These cards reorder the planar deck or put two planes face up, which no event does, so they are not dealt. */
+/** These cards reorder the deck, put two planes face up or replace the planeswalk face, which no event does. */
 const EXCLUDED_CARD_NAMES = [
+    'Fixed Point in Time',
     'Interplanar Tunnel',
     "Norn's Seedcore",
     'Pools of Becoming',

@@ -30,8 +30,8 @@ export const IDENTITY_IDS = {
 
 export const ROLES = Object.keys(IDENTITY_IDS);
 
-/** Only Leaders have one, since a life total is public. */
-const LIFE_BONUSES = { harvestQueen: 15, ironRegent: 10, scholarPrince: 5, merchantDuke: 5, arenaEmpress: 10 };
+/** Only Leaders have one, since a life total is public. A stronger ability has a smaller bonus. */
+const LIFE_BONUSES = { harvestQueen: 5, ironRegent: 10, scholarPrince: 5, merchantDuke: 10, arenaEmpress: 15 };
 
 /**
  * `identities` is indexed by seat. `identityId` is null in a game of roles only. `isDelivered` is true once the

@@ -29,10 +29,15 @@ export function createDeckActions({ adapters, game, notices, catalog, images }) 
         game.dispatchEvent({ kind: 'abandonScheme', payload: { seatIndex: getModeState().archenemyIndex, key, name } });
     }
 
+    function dispatchRoll() {
+        return game.dispatchEvent({ kind: 'rollPlanarDie', payload: { dieFace: pickPlanarDieFace(adapters.random) } });
+    }
+
+    /** An undone roll is redone instead of replaced, so that undo is not a free reroll. */
     function rollPlanarDie() {
-        const dieFace = pickPlanarDieFace(adapters.random);
-        if (!game.dispatchEvent({ kind: 'rollPlanarDie', payload: { dieFace } })) return;
-        announceResult(i18n.t(`planechase.dieFaces.${dieFace}`));
+        const hasUndoneRoll = game.store.getState().history.redoStack?.event.kind === 'rollPlanarDie';
+        const hasRolled = hasUndoneRoll ? game.redoEvent() : dispatchRoll();
+        if (hasRolled) announceResult(i18n.t(`planechase.dieFaces.${getModeState().dieFace}`));
     }
 
     return {

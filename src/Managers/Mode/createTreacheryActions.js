@@ -27,9 +27,8 @@ export function createTreacheryActions({ game, notices, printQueue }) {
     }
 
     function unveilIdentity(seatIndex) {
-        const { role } = getIdentity(seatIndex);
-        if (!game.dispatchEvent({ kind: 'unveilIdentity', payload: { seatIndex, role } })) return;
-        const roleName = i18n.t(`modes.roles.${role}`);
+        if (!game.dispatchEvent({ kind: 'unveilIdentity', payload: { seatIndex } })) return;
+        const roleName = i18n.t(`modes.roles.${getIdentity(seatIndex).role}`);
         notices.speakFeedback(i18n.t('treachery.unveilAnnouncement', { seatNumber: seatIndex + 1, roleName }));
     }
 

@@ -1,4 +1,4 @@
-import { countPrintedPacks, isDraftInQueue } from 'Domain/Modes/chaosDraft';
+import { countPrintedPacks, countRemovedJobs, isDraftInQueue } from 'Domain/Modes/chaosDraft';
 import { createBulkFile, SAMPLE_RECORDS } from 'test/cardServer/sampleCards';
 import { createModeFixture } from 'test/createModeFixture';
 import { createNoiseRaster } from 'test/createPrinterFixture';
@@ -70,10 +70,18 @@ it('restores the second half of an eight-player draft after a restart', async ()
     const jobs = fixture.getJobs();
     await printJobs(fixture, 192);
 
-    const { getDraft, getJobs } = await fixture.restartApp();
+    const { getJobs } = await fixture.restartApp();
 
     expect(getJobs()).toEqual(jobs.slice(192));
-    expect(countPrintedPacks(getDraft(), getJobs())).toBe(12);
+});
+
+it('restores the number of printed packs after a restart', async () => {
+    const fixture = await queueDraft();
+    await printJobs(fixture, 17);
+
+    const { getDraft, getJobs } = await fixture.restartApp();
+
+    expect(countPrintedPacks(getDraft(), getJobs())).toBe(1);
 });
 
 it('prints a spoken "treasure" directly after the current card of a draft', async () => {
@@ -111,6 +119,15 @@ it('no longer counts a draft as queued after the queue is cleared during a card'
     fixture.printQueue.clearQueue();
 
     expect(isDraftInQueue(fixture.getDraft(), await waitForQueue(fixture))).toBe(false);
+});
+
+it('counts a job that a player removed, but not the printed ones, as removed', async () => {
+    const fixture = await queueDraft();
+    const { jobs } = await printJobs(fixture, 2);
+
+    fixture.printQueue.removeJob(jobs[5].id);
+
+    expect(countRemovedJobs(fixture.getDraft(), fixture.printQueue.store.getState())).toBe(1);
 });
 
 it('removes only the draft’s jobs when the draft ends', async () => {

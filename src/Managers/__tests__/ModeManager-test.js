@@ -1,3 +1,4 @@
+import { createBulkFile, SAMPLE_RECORDS } from 'test/cardServer/sampleCards';
 import { createModeFixture } from 'test/createModeFixture';
 import { createTestApp } from 'test/createTestApp';
 
@@ -47,6 +48,17 @@ describe.each([
         expect(getModeState()).toEqual(revealedState);
     });
 
+    it('finds the dealt cards after a card data update', async () => {
+        const { catalog, network, getModeState } = await createModeFixture({ mode });
+        const { deck } = getModeState();
+        network.publishBulkFile(createBulkFile([...SAMPLE_RECORDS].reverse()));
+
+        await catalog.updateCardData();
+
+        const cards = await Promise.all(deck.map(({ cardId }) => catalog.loadCard(cardId)));
+        expect(cards).toMatchObject(deck.map(({ name }) => ({ name })));
+    });
+
     it('keeps the current game and shows the cause when there is no card data', async () => {
         const { game, modes, notices } = (await createTestApp()).managers;
 
@@ -62,6 +74,18 @@ it('restores the planar die’s result and cost after a restart', async () => {
     modes.rollPlanarDie();
 
     expect((await restartApp()).getModeState()).toEqual({ ...getModeState(), rollCount: 1 });
+});
+
+it('repeats the result of an undone roll', async () => {
+    const { adapters, game, modes, getModeState } = await createModeFixture({ mode: 'planechase' });
+    game.dispatchEvent({ kind: 'rollPlanarDie', payload: { dieFace: 'chaos' } });
+    game.undoEvent();
+    // A new roll would show the planeswalk face.
+    jest.spyOn(adapters, 'random').mockReturnValue(0);
+
+    modes.rollPlanarDie();
+
+    expect(getModeState().dieFace).toBe('chaos');
 });
 
 it('restores Treachery’s identities after a restart', async () => {

@@ -15,6 +15,12 @@ const createSets = (count) => Array.from({ length: count }, (_, index) => ({ cod
 const drawSets = (draftSets, sets = []) =>
     resizeSets({ playerCount: 8, roundCount: 3, sets }, draftSets, createSeededRandom());
 
+const PRINTED_DRAFT = { sets: createSets(3), requestId: 'draft' };
+const DRAFT_JOBS = Array.from({ length: 48 }, (_, index) => ({
+    requestId: 'draft',
+    content: { type: index % 16 === 0 ? 'header' : 'card' }
+}));
+
 it('lists a paper booster set from its release date', () => {
     expect(listDraftSets([BOOSTER_SET], CURRENT_DATE)).toEqual([
         { code: 'one', name: 'One', releasedAt: CURRENT_DATE }
@@ -62,7 +68,11 @@ it.each([
     [1, 32],
     [3, 0]
 ])('counts %i of 3 packs as printed with %i jobs left', (expectedCount, jobCount) => {
-    const jobs = [{ requestId: 'other' }, ...Array(jobCount).fill({ requestId: 'draft' })];
+    const jobs = [{ requestId: 'other' }, ...DRAFT_JOBS.slice(DRAFT_JOBS.length - jobCount)];
 
-    expect(countPrintedPacks({ sets: createSets(3), requestId: 'draft' }, jobs)).toBe(expectedCount);
+    expect(countPrintedPacks(PRINTED_DRAFT, jobs)).toBe(expectedCount);
+});
+
+it('does not count a pack as printed after a card is removed from a later pack', () => {
+    expect(countPrintedPacks(PRINTED_DRAFT, DRAFT_JOBS.slice(15, -1))).toBe(0);
 });

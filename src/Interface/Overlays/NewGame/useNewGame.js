@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useManagers, useManagerState } from 'App/AppContext';
 import { MODE_PAGE_NAMES } from 'Constants/modes';
 import { getMaxPlayerCount } from 'Domain/Game/game';
-import { clampGameOptions, getMinPlayerCount, requiresCardData } from 'Domain/Modes/modeState';
+import { clampGameOptions, getMinPlayerCount, getModeOptions, requiresCardData } from 'Domain/Modes/modeState';
 
 export function useNewGame(initialSetup) {
     const { game, modes, navigation, settings } = useManagers();
@@ -19,8 +19,7 @@ export function useNewGame(initialSetup) {
             playerCount,
             startingLife: settings.store.getState().startingLife,
             mode: playerCount < getMinPlayerCount(currentGame.mode) ? 'standard' : currentGame.mode,
-            archenemyIndex: 0,
-            isRolesOnly: false,
+            ...getModeOptions(currentGame),
             ...initialSetup
         });
     }

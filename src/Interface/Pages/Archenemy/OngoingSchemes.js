@@ -1,5 +1,4 @@
 import Printer from 'lucide-react-native/icons/printer';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -7,13 +6,13 @@ import styles from './style';
 import { useManagers } from 'App/AppContext';
 import { Button, IconButton, ManaText, Panel, Section, Text } from 'Interface/Components';
 import { useCard } from 'Interface/hooks/useCard';
+import { useCardPrint } from 'Interface/hooks/useCardPrint';
 import { PrintProgress } from 'Interface/Widgets';
 
 function SchemeText({ cardId, name }) {
     const { t } = useTranslation();
-    const { printQueue } = useManagers();
     const { card } = useCard(cardId);
-    const [requestId, setRequestId] = useState(null);
+    const { requestId, printCard } = useCardPrint(card);
     if (!card) return null;
 
     return (
@@ -22,12 +21,7 @@ function SchemeText({ cardId, name }) {
                 <ManaText variant='caption' color='textSecondary' style={styles.fill}>
                     {card.faces[0].text}
                 </ManaText>
-                <IconButton
-                    icon={Printer}
-                    size={20}
-                    label={t('modes.card.printLabel', { name })}
-                    onPress={() => setRequestId(printQueue.printCard(card, { artwork: card.artworks[0] }))}
-                />
+                <IconButton icon={Printer} size={20} label={t('modes.card.printLabel', { name })} onPress={printCard} />
             </View>
             {requestId !== null && <PrintProgress requestId={requestId} />}
         </View>

@@ -1,15 +1,14 @@
-import ScrollText from 'lucide-react-native/icons/scroll-text';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { OngoingSchemes } from './OngoingSchemes';
+import { SchemeDeck } from './SchemeDeck';
 import styles from './style';
 import { useManagers, useManagerState } from 'App/AppContext';
 import { getActiveCard } from 'Domain/Modes/modeState';
-import { ButtonRow, EmptyState, Text } from 'Interface/Components';
+import { ButtonRow, Text } from 'Interface/Components';
 import { useModeState } from 'Interface/hooks/useModeState';
 import { ModeCard, ModeIntro, ModePage, SeatBadge } from 'Interface/Widgets';
-import { modePalettes } from 'res/themes/modes';
 
 export function Archenemy() {
     const { t } = useTranslation();
@@ -42,18 +41,13 @@ export function Archenemy() {
     );
 
     return (
-        <ModePage isWide mode='archenemy' footer={footer}>
+        <ModePage isWide isScrollable={false} mode='archenemy' footer={footer}>
             {activeScheme ? (
                 <ModeCard mode='archenemy' cardId={activeScheme.cardId} name={activeScheme.name}>
                     {earlierSchemes.length > 0 && <OngoingSchemes schemes={earlierSchemes} />}
                 </ModeCard>
             ) : (
-                <EmptyState
-                    icon={ScrollText}
-                    tint={modePalettes.archenemy.light}
-                    title={t('archenemy.empty.title')}
-                    message={t('archenemy.empty.message')}
-                />
+                <SchemeDeck />
             )}
         </ModePage>
     );

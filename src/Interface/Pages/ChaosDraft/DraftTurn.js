@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -11,10 +11,14 @@ import { SeatBadge } from 'Interface/Widgets';
 /** One player's pick. The cards stay covered until that player has the device. */
 export function DraftTurn({ turn, pool }) {
     const { t } = useTranslation();
-    const { chaosDraft } = useManagers();
+    const { chaosDraft, images } = useManagers();
     const [tabName, setTabName] = useState(null);
     const { playerIndex, roundIndex, pickIndex, cards } = turn;
     const position = t('chaosDraft.screen.position', { packNumber: roundIndex + 1, pickNumber: pickIndex + 1 });
+
+    useEffect(() => {
+        cards.filter(({ thumbnail }) => thumbnail).forEach(({ thumbnail }) => images.prefetchImage(thumbnail));
+    }, [images, cards]);
 
     if (tabName === null) {
         return (

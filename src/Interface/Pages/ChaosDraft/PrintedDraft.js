@@ -7,8 +7,8 @@ import { PackList } from './PackList';
 import styles from './style';
 import { useEndDraft } from './useEndDraft';
 import { useManagers, useManagerState } from 'App/AppContext';
-import { countPrintedPacks } from 'Domain/Modes/chaosDraft';
-import { ButtonRow, Panel, Text } from 'Interface/Components';
+import { countPrintedPacks, countRemovedJobs } from 'Domain/Modes/chaosDraft';
+import { Banner, Button, ButtonRow, Panel, Text } from 'Interface/Components';
 import { ModePage, PrintProgress } from 'Interface/Widgets';
 
 const STATUS_COLORS = { printed: 'success', current: 'highlight', waiting: 'textSecondary' };
@@ -23,8 +23,7 @@ function PrintControls({ isComplete }) {
     const { chaosDraft, printQueue } = useManagers();
     const isPaused = useManagerState('printQueue', (queue) => queue.isPaused);
     const endDraft = useEndDraft(t('chaosDraft.end.printMessage'));
-    if (isComplete)
-        return <ButtonRow buttons={[{ label: t('chaosDraft.newDraft'), onPress: chaosDraft.resetDraft }]} />;
+    if (isComplete) return <Button label={t('chaosDraft.newDraft')} onPress={chaosDraft.resetDraft} />;
 
     const queueButton = isPaused
         ? { label: t('queue.resume'), icon: Play, onPress: printQueue.resumeQueue }
@@ -40,6 +39,7 @@ function PrintControls({ isComplete }) {
 export function PrintedDraft({ draft }) {
     const { t } = useTranslation();
     const printedPackCount = useManagerState('printQueue', (queue) => countPrintedPacks(draft, queue.jobs));
+    const removedJobCount = useManagerState('printQueue', (queue) => countRemovedJobs(draft, queue));
     const isComplete = printedPackCount === draft.sets.length;
 
     function renderStatus(packIndex) {
@@ -69,6 +69,9 @@ export function PrintedDraft({ draft }) {
                     </Text>
                 )}
             </Panel>
+            {removedJobCount > 0 && (
+                <Banner tone='warning' message={t('chaosDraft.progress.removedJobs', { count: removedJobCount })} />
+            )}
             <PackList draft={draft} renderAccessory={renderStatus} />
         </ModePage>
     );

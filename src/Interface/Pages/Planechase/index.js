@@ -1,12 +1,11 @@
 import { useTranslation } from 'react-i18next';
 
-import { CurrentPlane } from './CurrentPlane';
 import { DieStatus } from './DieStatus';
 import { useManagers } from 'App/AppContext';
 import { isPlaneswalkDue } from 'Domain/Modes/planechase';
 import { ButtonRow } from 'Interface/Components';
 import { useModeState } from 'Interface/hooks/useModeState';
-import { ModeIntro, ModePage } from 'Interface/Widgets';
+import { ModeCard, ModeIntro, ModePage } from 'Interface/Widgets';
 
 export function Planechase() {
     const { t } = useTranslation();
@@ -38,7 +37,12 @@ export function Planechase() {
 
     return (
         <ModePage isWide isScrollable={false} mode='planechase' footer={footer}>
-            <CurrentPlane cardId={currentCard.cardId} name={currentCard.name} isChaos={dieFace === 'chaos'} />
+            <ModeCard
+                mode='planechase'
+                cardId={currentCard.cardId}
+                name={currentCard.name}
+                isChaos={dieFace === 'chaos'}
+            />
         </ModePage>
     );
 }

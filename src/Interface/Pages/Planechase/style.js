@@ -1,12 +1,11 @@
 import { StyleSheet } from 'react-native';
 
-import { applyOpacity, colors, radii, sizes } from 'res/themes';
+import { applyOpacity, colors, radii } from 'res/themes';
 import { MANA_FONT } from 'res/themes/prints';
 
 const DIE_SIZE = 58;
 
 export default StyleSheet.create({
-    content: { paddingHorizontal: sizes.pagePadding, paddingBottom: 4 },
     status: { flexDirection: 'row', alignItems: 'center', gap: 12 },
     statusTexts: { flex: 1 },
     newTurnButton: { paddingHorizontal: 0 },

@@ -8,16 +8,21 @@ import { useIdentityPrint } from 'Interface/hooks/useIdentityPrint';
 import { PrintProgress } from 'Interface/Widgets';
 
 /** Delivers the identity of `seatIndex`, which is null once every player has theirs. One slip prints at a time. */
-export function DeliveryControls({ seatIndex }) {
+export function DeliveryControls({ identities, seatIndex }) {
     const { t } = useTranslation();
     const { modes, navigation } = useManagers();
     const { hasPrinter, pendingRequestId } = useIdentityPrint();
     const isPrinting = hasPrinter && pendingRequestId !== null;
 
+    function openIdentity() {
+        // Holding the button delivers a hidden identity. A public one has no such button.
+        if (identities[seatIndex].isUnveiled) modes.deliverIdentity(seatIndex);
+        navigation.openPage('TreacheryIdentity', { seatIndex });
+    }
+
     function listButtons() {
         if (seatIndex === null) return [{ label: t('treachery.delivery.play'), onPress: navigation.returnToBoard }];
         const seatNumber = seatIndex + 1;
-        const openIdentity = () => navigation.openPage('TreacheryIdentity', { seatIndex });
         if (!hasPrinter) {
             return [{ label: t('treachery.delivery.pass', { seatNumber }), icon: Smartphone, onPress: openIdentity }];
         }

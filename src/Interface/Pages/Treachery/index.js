@@ -13,7 +13,10 @@ export function Treachery() {
     const nextSeatIndex = findUndeliveredSeat(modeState);
 
     return (
-        <ModePage mode='treachery' footer={<DeliveryControls seatIndex={nextSeatIndex} />}>
+        <ModePage
+            mode='treachery'
+            footer={<DeliveryControls identities={modeState.identities} seatIndex={nextSeatIndex} />}
+        >
             <View style={styles.seats}>
                 {modeState.identities.map((identity, seatIndex) => (
                     <SeatRow

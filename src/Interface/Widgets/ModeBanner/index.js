@@ -1,31 +1,16 @@
-import { useId } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
+import { View } from 'react-native';
 
 import styles, { EMBLEM_SIZE, getRingStyle } from './style';
+import { MAX_PLAYER_COUNT } from 'Domain/Game/game';
+import { getMinPlayerCount } from 'Domain/Modes/modeState';
 import { Text } from 'Interface/Components';
 import { MODE_ICONS } from 'Interface/format/modeIcons';
+import { GradientFill } from 'Interface/Primitives';
 import { modePalettes } from 'res/themes/modes';
 
 const RING_DIAMETERS = [110, 170, 240, 320, 410];
-
-function Gradient({ palette }) {
-    const gradientId = useId();
-    return (
-        <View style={StyleSheet.absoluteFill}>
-            <Svg width='100%' height='100%' viewBox='0 0 1 1' preserveAspectRatio='none'>
-                <Defs>
-                    <LinearGradient id={gradientId} x1='0' y1='0' x2='1' y2='0.3'>
-                        <Stop offset='0' stopColor={palette.dark} />
-                        <Stop offset='1' stopColor={palette.middle} />
-                    </LinearGradient>
-                </Defs>
-                <Rect width='1' height='1' fill={`url(#${gradientId})`} />
-            </Svg>
-        </View>
-    );
-}
+const GRADIENT_END = { x: 1, y: 0.3 };
 
 /** The name and summary of `mode` on its color. `badge` replaces the player range. */
 export function ModeBanner({ mode, badge, hasName = true }) {
@@ -35,7 +20,7 @@ export function ModeBanner({ mode, badge, hasName = true }) {
 
     return (
         <View style={styles.banner}>
-            <Gradient palette={palette} />
+            <GradientFill stopColors={[palette.dark, palette.middle]} end={GRADIENT_END} />
             <View style={styles.texts}>
                 {badge ? (
                     <View style={styles.badge}>
@@ -45,7 +30,7 @@ export function ModeBanner({ mode, badge, hasName = true }) {
                     </View>
                 ) : (
                     <Text variant='label' style={{ color: palette.light }}>
-                        {t(`modes.playerRanges.${mode}`)}
+                        {t('modes.playerRange', { minCount: getMinPlayerCount(mode), maxCount: MAX_PLAYER_COUNT })}
                     </Text>
                 )}
                 {hasName && <Text variant='title'>{t(`modes.names.${mode}`)}</Text>}

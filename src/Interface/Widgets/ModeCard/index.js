@@ -1,21 +1,22 @@
 import Printer from 'lucide-react-native/icons/printer';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 
 import { RulesText } from './RulesText';
 import styles from './style';
 import { UprightImage } from './UprightImage';
+import { useCardScroll } from './useCardScroll';
 import { PrintProgress } from '../PrintProgress';
-import { useManagers } from 'App/AppContext';
+import { useManagers, useManagerState } from 'App/AppContext';
 import { Banner, IconButton, Panel, Text } from 'Interface/Components';
 import { useCard } from 'Interface/hooks/useCard';
+import { useCardPrint } from 'Interface/hooks/useCardPrint';
 import { useLayoutSize } from 'Interface/hooks/useLayoutSize';
 
-function CardDetails({ name, card, isMissing, isHighlighted }) {
+function CardDetails({ name, card, isMissing, isChaos }) {
     const { t } = useTranslation();
-    const { navigation, printQueue } = useManagers();
-    const [requestId, setRequestId] = useState(null);
+    const { navigation } = useManagers();
+    const { requestId, printCard } = useCardPrint(card);
     const settingsAction = { label: t('modes.card.openSettings'), onPress: () => navigation.openPage('Settings') };
 
     return (
@@ -34,39 +35,39 @@ function CardDetails({ name, card, isMissing, isHighlighted }) {
                     size={22}
                     label={t('modes.card.printLabel', { name })}
                     isDisabled={!card}
-                    onPress={() => setRequestId(printQueue.printCard(card, { artwork: card.artworks[0] }))}
+                    onPress={printCard}
                     style={styles.printButton}
                 />
             </View>
             {requestId !== null && <PrintProgress requestId={requestId} />}
-            {card && <RulesText text={card.faces[0].text} isHighlighted={isHighlighted} />}
+            {card && <RulesText text={card.faces[0].text} isChaos={isChaos} />}
             {isMissing && <Banner tone='warning' message={t('modes.card.missing')} action={settingsAction} />}
         </Panel>
     );
 }
 
-/**
- * A face-up scheme or planar card: its picture, with its text and then `children` below or beside it.
- *
- * @param {{ isHighlighted?: (paragraph: string) => boolean }} props
- */
-export function ModeCard({ mode, cardId, name, isHighlighted, children }) {
+/** A face-up scheme or planar card in a scrolling page body. Its text and `children` go below or beside the picture. */
+export function ModeCard({ mode, cardId, name, isChaos = false, children }) {
+    const isTablet = useManagerState('navigation', (state) => state.isTablet);
     const { card, isLoading } = useCard(cardId);
     const [size, handleLayout] = useLayoutSize();
+    const scrollViewRef = useCardScroll(cardId, isChaos);
 
     return (
-        <View onLayout={handleLayout} style={styles.container}>
-            {size && <UprightImage key={cardId} mode={mode} card={card} maxWidth={size.width} />}
-            <View style={styles.details}>
-                <CardDetails
-                    key={cardId}
-                    name={name}
-                    card={card}
-                    isMissing={!card && !isLoading}
-                    isHighlighted={isHighlighted}
-                />
-                {children}
+        <ScrollView ref={scrollViewRef} contentContainerStyle={[styles.content, isTablet && styles.centeredContent]}>
+            <View onLayout={handleLayout} style={[styles.container, mode === 'archenemy' && styles.schemeContainer]}>
+                {size && <UprightImage key={cardId} mode={mode} card={card} maxWidth={size.width} />}
+                <View style={styles.details}>
+                    <CardDetails
+                        key={cardId}
+                        name={name}
+                        card={card}
+                        isMissing={!card && !isLoading}
+                        isChaos={isChaos}
+                    />
+                    {children}
+                </View>
             </View>
-        </View>
+        </ScrollView>
     );
 }

@@ -1,10 +1,14 @@
 import { StyleSheet } from 'react-native';
 
-import { colors, radii } from 'res/themes';
+import { colors, radii, sizes } from 'res/themes';
 
 const MIN_DETAILS_WIDTH = 300;
+const MAX_SCHEME_CONTAINER_WIDTH = 880;
 
 export default StyleSheet.create({
+    content: { flexGrow: 1, paddingHorizontal: sizes.pagePadding, paddingBottom: 4 },
+    centeredContent: { justifyContent: 'center' },
+    schemeContainer: { width: '100%', maxWidth: MAX_SCHEME_CONTAINER_WIDTH, alignSelf: 'center' },
     container: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-start', justifyContent: 'center', gap: 16 },
     imageFrame: { alignItems: 'center', justifyContent: 'center', overflow: 'hidden', borderRadius: radii.panel },
     placeholder: { gap: 12, padding: 16, borderWidth: 1 },

@@ -1,6 +1,6 @@
 import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark';
 import Undo2 from 'lucide-react-native/icons/undo-2';
-import { useEffect } from 'react';
+import { useEffect, useId } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useManagers, useManagerState } from 'App/AppContext';
@@ -13,11 +13,12 @@ export function ModePage({ mode, actions, ...pageProps }) {
     const { t } = useTranslation();
     const { game, navigation, wakeLock } = useManagers();
     const latestEvent = useManagerState('game', (state) => state.history.undoStack?.event);
+    const lockOwnerId = useId();
 
     useEffect(() => {
-        wakeLock.setWakeLock(mode, true);
-        return () => wakeLock.setWakeLock(mode, false);
-    }, [wakeLock, mode]);
+        wakeLock.setWakeLock(lockOwnerId, true);
+        return () => wakeLock.setWakeLock(lockOwnerId, false);
+    }, [wakeLock, lockOwnerId]);
 
     const headerActions = (
         <>

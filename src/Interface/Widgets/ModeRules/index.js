@@ -24,7 +24,7 @@ import { modePalettes } from 'res/themes/modes';
 /** The icon of each rule, by mode and rule name. */
 const RULE_ICONS = {
     archenemy: { teams: Users, schemes: ScrollText, ongoing: InfinityIcon, victory: Trophy },
-    treachery: { identities: EyeOff, unveiling: Eye, origin: Feather },
+    treachery: { identities: EyeOff, unveiling: Eye, opponents: Users, origin: Feather },
     planechase: { planes: Globe, die: Dice5, faces: Tornado, phenomena: Sparkles },
     chaosDraft: { packs: Shuffle, picks: ArrowLeftRight, printing: Printer, decks: Layers }
 };

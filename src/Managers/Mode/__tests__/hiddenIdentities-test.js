@@ -1,5 +1,6 @@
 import { createIdentityFace } from '../describeIdentity';
 import { getSimulatedPrinter } from 'dev/printerSimulator';
+import { listHistoryEntries } from 'Domain/Game/history';
 import { IDENTITY_IDS } from 'Domain/Modes/treachery';
 import { MAX_CUTTER_OFFSET_MM, PRINTER_PROFILES } from 'Domain/Printing/profiles';
 import { createModeFixture } from 'test/createModeFixture';
@@ -56,4 +57,14 @@ it('speaks a role when its player unveils it', async () => {
     modes.unveilIdentity(seatIndex);
 
     expect(adapters.speechSynthesizer.spokenTexts.at(-1)).toBe(`Seat ${seatNumber} unveils. Guardian.`);
+});
+
+it('leaves no role in the history after an unveiling is undone', async () => {
+    const { game, modes, seatIndex } = await startTreachery('traitor');
+    modes.unveilIdentity(seatIndex);
+
+    game.undoEvent();
+
+    const [{ event }] = listHistoryEntries(game.store.getState().history);
+    expect(event.payload).toEqual({ seatIndex });
 });
