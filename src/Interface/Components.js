@@ -32,3 +32,4 @@ export { Stepper } from './Components/Stepper';
 export { SwitchRow } from './Components/SwitchRow';
 export { Text } from './Components/Text';
 export { TextField } from './Components/TextField';
+export { TileLabel } from './Components/TileLabel';

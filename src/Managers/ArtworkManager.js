@@ -5,15 +5,20 @@ import {
     openArtworkPreferencesDocument,
     openDealStatesDocument
 } from 'Data/User/artworks';
-import { dealArtwork, findPinnedArtwork, planArtwork } from 'Domain/Cards/artworkSelection';
+import { dealArtwork, listCardPins, planArtwork } from 'Domain/Cards/artworkSelection';
 
 const PREFETCHED_TOKEN_COUNT = 100;
 
-function omitIds(ids, omittedIds) {
-    return ids.filter((id) => !omittedIds.includes(id));
+function omitItems(items, omittedItems) {
+    return items.filter((item) => !omittedItems.includes(item));
 }
 
-/** Deals artworks, and holds the pinned, excluded and favorite ones. Favorites are ordered newest first. */
+/** `entries` are pins or favorites. */
+function omitArtworks(entries, artworkIds) {
+    return entries.filter(({ artworkId }) => !artworkIds.includes(artworkId));
+}
+
+/** Deals artworks, and holds the pinned, excluded and favorite ones. Pins and favorites are ordered newest first. */
 export function createArtworkManager({ adapters, userStorage, settings, catalog, images }) {
     const preferencesDocument = openArtworkPreferencesDocument(userStorage);
     const dealStatesDocument = openDealStatesDocument(userStorage);
@@ -29,14 +34,27 @@ export function createArtworkManager({ adapters, userStorage, settings, catalog,
         dealStates = storedDealStates ?? {};
     }
 
-    function getDealOptions() {
-        const { pinnedArtworkIds, excludedArtworkIds } = store.getState();
+    function listPins(card) {
+        return listCardPins(card, store.getState().pins, catalog.store.getState().tokens);
+    }
+
+    function getPinnedArtworkId(card) {
+        return listPins(card)[0]?.artworkId ?? null;
+    }
+
+    function getDealOptions(card) {
         const { dealMode, isCrossoverAllowed } = settings.store.getState();
-        return { mode: dealMode, isCrossoverAllowed, pinnedArtworkIds, excludedArtworkIds, random: adapters.random };
+        return {
+            mode: dealMode,
+            isCrossoverAllowed,
+            pinnedArtworkId: getPinnedArtworkId(card),
+            excludedArtworkIds: store.getState().excludedArtworkIds,
+            random: adapters.random
+        };
     }
 
     function prefetchNextArtwork(card) {
-        const { artwork, dealState } = planArtwork(card.artworks, dealStates[card.id], getDealOptions());
+        const { artwork, dealState } = planArtwork(card.artworks, dealStates[card.id], getDealOptions(card));
         if (dealState) dealStates[card.id] = dealState;
         const { isLargeText } = settings.store.getState();
         artwork?.images.forEach(({ normal, art }) => images.prefetchImage(isLargeText && art ? art : normal));
@@ -44,7 +62,7 @@ export function createArtworkManager({ adapters, userStorage, settings, catalog,
 
     /** Deals the next artwork of `card`. Returns null when it has none. */
     function selectArtwork(card) {
-        const { artwork, dealState } = dealArtwork(card.artworks, dealStates[card.id], getDealOptions());
+        const { artwork, dealState } = dealArtwork(card.artworks, dealStates[card.id], getDealOptions(card));
         if (dealState) {
             dealStates[card.id] = dealState;
             prefetchNextArtwork(card);
@@ -68,32 +86,31 @@ export function createArtworkManager({ adapters, userStorage, settings, catalog,
 
     /** Excluding an artwork also unpins it. */
     function toggleExclusion(card, artwork) {
-        const { excludedArtworkIds, pinnedArtworkIds } = store.getState();
+        const { excludedArtworkIds, pins } = store.getState();
         const isExcluded = excludedArtworkIds.includes(artwork.id);
         updatePreferences({
             excludedArtworkIds: isExcluded
-                ? omitIds(excludedArtworkIds, [artwork.id])
+                ? omitItems(excludedArtworkIds, [artwork.id])
                 : [...excludedArtworkIds, artwork.id],
-            pinnedArtworkIds: omitIds(pinnedArtworkIds, [artwork.id])
+            pins: omitArtworks(pins, [artwork.id])
         });
         prefetchNextArtwork(card);
     }
 
     /** Pinning an artwork ends its exclusion and unpins the other artworks of `card`. */
     function togglePin(card, artwork) {
-        const { excludedArtworkIds, pinnedArtworkIds } = store.getState();
-        const isPinned = findPinnedArtwork(card.artworks, pinnedArtworkIds)?.id === artwork.id;
-        const cardArtworkIds = card.artworks.map(({ id }) => id);
-        const otherPinnedIds = omitIds(pinnedArtworkIds, cardArtworkIds);
+        const { excludedArtworkIds, pins } = store.getState();
+        const isPinned = getPinnedArtworkId(card) === artwork.id;
+        const otherPins = omitItems(pins, listPins(card));
         updatePreferences({
-            pinnedArtworkIds: isPinned ? otherPinnedIds : [artwork.id, ...otherPinnedIds],
-            excludedArtworkIds: omitIds(excludedArtworkIds, [artwork.id])
+            pins: isPinned ? otherPins : [{ artworkId: artwork.id, cardId: card.id }, ...otherPins],
+            excludedArtworkIds: omitItems(excludedArtworkIds, [artwork.id])
         });
         prefetchNextArtwork(card);
     }
 
     function listOtherFavorites(artwork) {
-        return store.getState().favorites.filter(({ artworkId }) => artworkId !== artwork.id);
+        return omitArtworks(store.getState().favorites, [artwork.id]);
     }
 
     /** An earlier `favoritedAt` restores a removed favorite at its position. */
@@ -108,11 +125,11 @@ export function createArtworkManager({ adapters, userStorage, settings, catalog,
     }
 
     function removePreferences(artworkIds) {
-        const { pinnedArtworkIds, excludedArtworkIds, favorites } = store.getState();
+        const { pins, excludedArtworkIds, favorites } = store.getState();
         return updatePreferences({
-            pinnedArtworkIds: omitIds(pinnedArtworkIds, artworkIds),
-            excludedArtworkIds: omitIds(excludedArtworkIds, artworkIds),
-            favorites: favorites.filter(({ artworkId }) => !artworkIds.includes(artworkId))
+            pins: omitArtworks(pins, artworkIds),
+            excludedArtworkIds: omitItems(excludedArtworkIds, artworkIds),
+            favorites: omitArtworks(favorites, artworkIds)
         });
     }
 
@@ -124,6 +141,7 @@ export function createArtworkManager({ adapters, userStorage, settings, catalog,
         store,
         loadState,
         selectArtwork,
+        getPinnedArtworkId,
         toggleExclusion,
         togglePin,
         addFavorite,

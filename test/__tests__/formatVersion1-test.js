@@ -110,7 +110,7 @@ describe('with newly downloaded card data', () => {
         const { artworks } = await loadToken(app, 'Treasure');
 
         expect(getState(app, 'artworks')).toMatchObject({
-            pinnedArtworkIds: [artworks[1].id],
+            pins: [{ artworkId: artworks[1].id }],
             excludedArtworkIds: [artworks[2].id]
         });
     });

@@ -71,7 +71,7 @@ describe('card index', () => {
     it('prints the 15 cards of a booster', async () => {
         await openSet(app, 'Ember Peaks');
         await app.tapButton('Print booster');
-        const rareName = await getPrintingTiles(app, 'booster').getByTestId('printing-title').first().textContent();
+        const rareName = await getPrintingTiles(app, 'booster').getByTestId('tile-title').first().textContent();
 
         await app.tapButton('Print 15');
 

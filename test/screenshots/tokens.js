@@ -44,6 +44,8 @@ export default {
         await searchTokens(app, 'studio c');
         await app.findText(/^\d+ tokens$/).waitFor();
         await captureScreenshot('artistSearch');
+        await searchTokens(app, 'tresure');
+        await captureScreenshot('suggestions');
         await searchTokens(app, 'Wandering Peak');
         await captureScreenshot('noResults');
     },
@@ -118,6 +120,31 @@ export default {
         await captureScreenshot();
         await app.tapButton('Print all');
         await captureScreenshot('printAll');
+    },
+
+    async failures(app, captureScreenshot) {
+        await downloadCardData(app);
+        await addFavorites(app, 1);
+        await app.page.evaluate(() => {
+            window.preview.adapters.graphics.loadSkia = () => Promise.reject(new Error('Out of memory'));
+        });
+        await app.openPage('FavoriteStory');
+        await app.page.getByRole('button', { name: 'Try again' }).waitFor();
+        await captureScreenshot('story');
+    },
+
+    async loading(app, captureScreenshot) {
+        await downloadCardData(app);
+        await addFavorites(app, 1);
+        await app.page.evaluate(() => {
+            window.preview.managers.cards.loadCard = () => new Promise(() => {});
+        });
+        await app.openPage('TokenDetail', { tokenId: 'pending' });
+        await captureScreenshot('detail');
+        await app.openPage('Favorites');
+        await captureScreenshot('favorites');
+        await app.openPage('FavoriteStory');
+        await captureScreenshot('story');
     },
 
     async offline(app, captureScreenshot) {

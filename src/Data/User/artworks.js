@@ -5,7 +5,7 @@ import { DEAL_MODES } from 'Constants/settings';
 const idListSchema = v.array(v.string());
 
 const preferencesSchema = v.object({
-    pinnedArtworkIds: idListSchema,
+    pins: v.array(v.object({ artworkId: v.string(), cardId: v.string() })),
     excludedArtworkIds: idListSchema,
     favorites: v.array(
         v.object({ artworkId: v.string(), cardId: v.string(), cardName: v.string(), favoritedAt: v.number() })
@@ -17,7 +17,7 @@ const dealStatesSchema = v.record(
     v.object({ mode: v.picklist(DEAL_MODES), dealtArtworkIds: idListSchema, nextArtworkId: v.nullable(v.string()) })
 );
 
-export const DEFAULT_ARTWORK_PREFERENCES = { pinnedArtworkIds: [], excludedArtworkIds: [], favorites: [] };
+export const DEFAULT_ARTWORK_PREFERENCES = { pins: [], excludedArtworkIds: [], favorites: [] };
 
 export function openArtworkPreferencesDocument(userStorage) {
     return userStorage.openJsonFile('artwork-preferences.json', preferencesSchema);

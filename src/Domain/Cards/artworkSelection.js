@@ -9,15 +9,21 @@ import { pickItem } from 'Utils/random';
  * @typedef {object} DealOptions
  * @property {DealState['mode']} mode
  * @property {boolean} isCrossoverAllowed
- * @property {string[]} pinnedArtworkIds Latest first.
+ * @property {string | null} pinnedArtworkId
  * @property {string[]} excludedArtworkIds
  * @property {import('Utils/random').RandomSource} random
  */
 
-/** Tokens of one name can share an illustration, so `artworks` can hold several pinned ones. The latest wins. */
-export function findPinnedArtwork(artworks, pinnedArtworkIds) {
-    const pinnedId = pinnedArtworkIds.find((artworkId) => artworks.some(({ id }) => id === artworkId));
-    return artworks.find(({ id }) => id === pinnedId) ?? null;
+/**
+ * Returns the `pins` that apply to `card`. Two tokens can share an illustration, so a pin names its token. That id
+ * changes when an update rewords the token's rules, so a pin whose token is not in `tokens` follows its artwork.
+ *
+ * @param {{ artworkId: string, cardId: string }[]} pins
+ */
+export function listCardPins(card, pins, tokens) {
+    const hasArtwork = (artworkId) => card.artworks.some(({ id }) => id === artworkId);
+    const isOtherToken = (cardId) => cardId !== card.id && tokens.some(({ id }) => id === cardId);
+    return pins.filter(({ artworkId, cardId }) => hasArtwork(artworkId) && !isOtherToken(cardId));
 }
 
 export function isArtworkEligible(artwork, { excludedArtworkIds, isCrossoverAllowed }) {
@@ -57,7 +63,7 @@ function chooseNextArtwork(artworks, candidates, { mode, dealtArtworkIds, nextAr
  * @param {DealOptions} options
  */
 export function planArtwork(artworks, previousState, options) {
-    const pinnedArtwork = findPinnedArtwork(artworks, options.pinnedArtworkIds);
+    const pinnedArtwork = artworks.find(({ id }) => id === options.pinnedArtworkId);
     const candidates = pinnedArtwork ? [pinnedArtwork] : listCandidates(artworks, options);
     if (candidates.length <= 1) return { artwork: candidates[0] ?? null, dealState: null };
 

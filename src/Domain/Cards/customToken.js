@@ -1,3 +1,4 @@
+import { parseKeywords } from './keywords';
 import { getTokenKinds } from './tokenKinds';
 
 /**
@@ -13,19 +14,6 @@ import { getTokenKinds } from './tokenKinds';
  * @property {number} createdAt
  */
 
-const COST_OR_REMINDER_PATTERN = /\{.*?\}|\(.*?\)/g;
-const KEYWORD_PATTERN = /^[a-z]+( [a-z]+)?$/i;
-
-/** Returns the items of the lines that only list keywords, such as "Flying, first strike". */
-function listKeywords(text) {
-    return text
-        .replace(COST_OR_REMINDER_PATTERN, '')
-        .split('\n')
-        .map((line) => line.split(/,? and |[,;]/).map((item) => item.trim().replace(/\.$/, '')))
-        .filter((items) => items.every((item) => KEYWORD_PATTERN.test(item)))
-        .flat();
-}
-
 function createFace({ name, typeLine, text, power, toughness, colors }) {
     const hasStats = power !== '' || toughness !== '';
     return {
@@ -37,7 +25,7 @@ function createFace({ name, typeLine, text, power, toughness, colors }) {
         toughness: hasStats ? toughness : null,
         loyalty: null,
         colors,
-        keywords: listKeywords(text)
+        keywords: parseKeywords(text)
     };
 }
 

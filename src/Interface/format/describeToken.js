@@ -1,8 +1,8 @@
+import { classifyRules } from 'Domain/Cards/keywords';
 import { getTokenKinds } from 'Domain/Cards/tokenKinds';
 import { i18n } from 'Utils/i18n';
 
 const MAX_LISTED_COLOR_COUNT = 3;
-const REMINDER_TEXT_PATTERN = /\(.*?\)/g;
 
 function describeColors(colors) {
     if (colors.length > MAX_LISTED_COLOR_COUNT) return i18n.t('tokens.multicolored');
@@ -17,12 +17,11 @@ function describeNoncreature({ typeLine, colors }) {
 function describeCreature({ typeLine, text, power, toughness, colors, keywords }) {
     const otherKinds = getTokenKinds(typeLine).filter((kind) => kind === 'artifact' || kind === 'enchantment');
     const traits = [describeColors(colors), ...otherKinds.map((kind) => i18n.t(`tokens.kinds.${kind}`).toLowerCase())];
-    // Keywords are listed without a full stop, and every other ability is a sentence.
-    const hasAbility = text.replace(REMINDER_TEXT_PATTERN, '').includes('.');
+    const { ownKeywords, hasOtherRules } = classifyRules({ text, keywords });
     return [
         `${power}/${toughness} ${traits.join(' ').trim() || i18n.t('tokens.colorless')}`,
-        ...keywords.map((keyword) => keyword.toLowerCase()),
-        hasAbility && i18n.t('tokens.hasAbility')
+        ...ownKeywords.map((keyword) => keyword.toLowerCase()),
+        hasOtherRules && i18n.t('tokens.hasAbility')
     ];
 }
 
@@ -30,4 +29,14 @@ function describeCreature({ typeLine, text, power, toughness, colors, keywords }
 export function describeToken(face) {
     const parts = face.power === null ? describeNoncreature(face) : describeCreature(face);
     return parts.filter(Boolean).join(', ');
+}
+
+/** Describes `face`, and quotes its rules when another of `faces` has the same name and description. */
+export function describeDistinctly(face, faces, describeFace = describeToken) {
+    const description = describeFace(face);
+    const isAmbiguous = faces.some(
+        (other) => other !== face && other.name === face.name && describeFace(other) === description
+    );
+    if (!isAmbiguous || face.text === '') return description;
+    return `${describeFace({ ...face, text: '', keywords: [] })} · ${face.text.replace(/\n/g, ' ')}`;
 }

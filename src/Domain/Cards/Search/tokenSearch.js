@@ -1,6 +1,7 @@
 import { distance as getEditDistance } from 'fastest-levenshtein';
 import pluralize from 'pluralize';
 
+import { classifyRules } from '../keywords';
 import {
     buildNameTable,
     findCandidateRows,
@@ -22,9 +23,10 @@ const CHARACTERS_PER_EDIT = 3;
 const MAX_EDIT_COUNT = 2;
 
 /** Every word of a key follows a space. Players also call emblems and helpers such as The Monarch "token". */
-function createFaceKey({ name, typeLine, colors, keywords }) {
+function createFaceKey({ name, typeLine, colors, text, keywords }) {
+    const ownKeywords = keywords.length > 0 ? classifyRules({ text, keywords }).ownKeywords : [];
     const colorNames = colors.length > 0 ? colors.map((color) => COLOR_NAMES[color]) : ['colorless'];
-    return ` ${normalizeText([name, typeLine, ...colorNames, ...keywords, 'token'].join(' '))}`;
+    return ` ${normalizeText([name, typeLine, ...colorNames, ...ownKeywords, 'token'].join(' '))}`;
 }
 
 /** The key ends with its words joined, so that "jp" finds "J. P. Targete". */

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import { dealArtwork, planArtwork } from '../artworkSelection';
+import { dealArtwork, listCardPins, planArtwork } from '../artworkSelection';
 import { DEAL_MODES } from 'Constants/settings';
 import { createSeededRandom } from 'test/fakes/createSeededRandom';
 
@@ -12,7 +12,7 @@ function createDealer(baseOptions) {
     const defaults = {
         mode: 'sequential',
         isCrossoverAllowed: true,
-        pinnedArtworkIds: [],
+        pinnedArtworkId: null,
         excludedArtworkIds: [],
         random: createSeededRandom()
     };
@@ -32,7 +32,7 @@ function createDealer(baseOptions) {
 
 describe.each(DEAL_MODES)('in %s mode', (mode) => {
     it('deals only the pinned artwork', () => {
-        expect(createDealer({ mode, pinnedArtworkIds: ['b'] }).dealIds(3)).toEqual(['b', 'b', 'b']);
+        expect(createDealer({ mode, pinnedArtworkId: 'b' }).dealIds(3)).toEqual(['b', 'b', 'b']);
     });
 
     it('skips excluded artworks', () => {
@@ -71,13 +71,27 @@ it('deals null for a card without artworks', () => {
 });
 
 it('deals a pinned crossover artwork even when crossovers are not allowed', () => {
-    const dealer = createDealer({ isCrossoverAllowed: false, pinnedArtworkIds: ['crossover'] });
+    const dealer = createDealer({ isCrossoverAllowed: false, pinnedArtworkId: 'crossover' });
 
     expect(dealer.dealIds(1, { artworks: createArtworks(['a', 'crossover']) })).toEqual(['crossover']);
 });
 
-it('ignores the pins of other cards', () => {
-    expect(createDealer({ pinnedArtworkIds: ['other'] }).dealIds(2)).toEqual(['a', 'b']);
+describe('listCardPins', () => {
+    const card = { id: 'wolf', artworks: ARTWORKS };
+    const tokens = [{ id: 'wolf' }, { id: 'wolf-with-deathtouch' }];
+
+    it.each([
+        ['includes a pin of the card', { cardId: 'wolf', artworkId: 'a' }, 1],
+        [
+            'omits a pin of another token with the same illustration',
+            { cardId: 'wolf-with-deathtouch', artworkId: 'a' },
+            0
+        ],
+        ['includes a pin whose token id changed in an update', { cardId: 'previous-wolf', artworkId: 'a' }, 1],
+        ['omits a pin of an artwork that the card lacks', { cardId: 'previous-wolf', artworkId: 'other' }, 0]
+    ])('%s', (_, pin, expectedCount) => {
+        expect(listCardPins(card, [pin], tokens)).toHaveLength(expectedCount);
+    });
 });
 
 it('cycles in order in sequential mode', () => {

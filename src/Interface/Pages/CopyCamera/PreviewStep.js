@@ -1,47 +1,32 @@
 import Camera from 'lucide-react-native/icons/camera';
 import Crop from 'lucide-react-native/icons/crop';
-import Printer from 'lucide-react-native/icons/printer';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 
 import styles from './style';
 import { useManagers, useManagerState } from 'App/AppContext';
-import { CARD_ASPECT_RATIO, MAX_QUANTITY } from 'Constants/cards';
+import { CARD_ASPECT_RATIO } from 'Constants/cards';
 import { fitRect } from 'Domain/Camera/cropGeometry';
-import { Button, ButtonRow, Page, Stepper } from 'Interface/Components';
+import { ButtonRow, Page } from 'Interface/Components';
 import { useLayoutSize } from 'Interface/hooks/useLayoutSize';
-import { PrintPreview, PrintProgress } from 'Interface/Widgets';
+import { PrintControls, PrintPreview, PrintProgress } from 'Interface/Widgets';
 
 const MAX_PAPER_WIDTH = 520;
 const PAPER_MARGIN = 16;
 
-function PrintControls() {
+function PhotoActions() {
     const { t } = useTranslation();
     const { copyCamera } = useManagers();
-    const [quantity, setQuantity] = useState(1);
 
     return (
         <>
-            <View style={styles.controlRow}>
-                <Button variant='secondary' icon={Crop} label={t('camera.crop.title')} onPress={copyCamera.editCrop} />
-                <View style={styles.fill}>
-                    <Stepper
-                        label={t('camera.preview.quantity')}
-                        value={quantity}
-                        valueText={t('camera.preview.copyCount', { count: quantity })}
-                        min={1}
-                        max={MAX_QUANTITY}
-                        onChange={setQuantity}
-                    />
-                </View>
-            </View>
             <ButtonRow
                 buttons={[
                     { variant: 'secondary', icon: Camera, label: t('camera.retake'), onPress: copyCamera.discardPhoto },
-                    { icon: Printer, label: t('camera.preview.print'), onPress: () => copyCamera.printPhoto(quantity) }
+                    { variant: 'secondary', icon: Crop, label: t('camera.crop.title'), onPress: copyCamera.editCrop }
                 ]}
             />
+            <PrintControls onPrint={copyCamera.printPhoto} />
         </>
     );
 }
@@ -74,7 +59,7 @@ export function PreviewStep() {
     const { t } = useTranslation();
     const { photo, crop, requestId } = useManagerState('copyCamera', (state) => state);
     const [size, handleLayout] = useLayoutSize();
-    const footer = requestId === null ? <PrintControls /> : <PrintStatus requestId={requestId} />;
+    const footer = requestId === null ? <PhotoActions /> : <PrintStatus requestId={requestId} />;
 
     return (
         <Page title={t('camera.preview.title')} footer={footer} isScrollable={false} isWide>

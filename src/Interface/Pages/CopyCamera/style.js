@@ -29,6 +29,5 @@ export default StyleSheet.create({
         overflow: 'hidden'
     },
     paperArea: { flexGrow: 1, justifyContent: 'center' },
-    controlRow: { flexDirection: 'row', gap: 12 },
     progress: { minHeight: sizes.control, justifyContent: 'center' }
 });

@@ -59,25 +59,24 @@ function AddPhotoTile({ isBusy, onPress }) {
 }
 
 /** The print preview beside the draft's photos. The selected photo is the one that is previewed and removable. */
-export function ArtworkSection({ control }) {
+export function ArtworkSection({ control, isPicking, onPickingChange }) {
     const { t } = useTranslation();
     const { permissions } = useAdapters();
     const { tokenEditor } = useManagers();
     const { field } = useController({ control, name: 'photoPaths' });
     const [selectedPath, setSelectedPath] = useState(null);
-    const [isPicking, setIsPicking] = useState(false);
     const [errorCode, setErrorCode] = useState(null);
     const paths = field.value;
     const previewedPath = paths.includes(selectedPath) ? selectedPath : paths[0];
     const settingsAction = { label: t('tokenEditor.photos.openSettings'), onPress: permissions.openSystemSettings };
 
     async function addPhotos() {
-        setIsPicking(true);
+        onPickingChange(true);
         const result = await tokenEditor.pickPhotos(MAX_PHOTO_COUNT - paths.length);
         field.onChange([...paths, ...result.paths]);
         setSelectedPath(result.paths[0] ?? selectedPath);
         setErrorCode(result.errorCode);
-        setIsPicking(false);
+        onPickingChange(false);
     }
 
     return (

@@ -1,5 +1,6 @@
 import Check from 'lucide-react-native/icons/check';
 import Trash from 'lucide-react-native/icons/trash';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -17,6 +18,8 @@ export function CustomTokenEditor({ route }) {
     const { t } = useTranslation();
     const { tokenId, initialName } = route.params ?? {};
     const { control, isSaving, saveToken, deleteToken } = useCustomTokenEditor({ tokenId, initialName });
+    // Converting large photos takes seconds, and a save during that time would omit them.
+    const [isPicking, setIsPicking] = useState(false);
 
     return (
         <Page
@@ -27,9 +30,17 @@ export function CustomTokenEditor({ route }) {
                     <IconButton icon={Trash} size={22} label={t('tokenEditor.delete.label')} onPress={deleteToken} />
                 )
             }
-            footer={<Button icon={Check} label={t('tokenEditor.save')} isBusy={isSaving} onPress={saveToken} />}
+            footer={
+                <Button
+                    icon={Check}
+                    label={t('tokenEditor.save')}
+                    isBusy={isSaving}
+                    isDisabled={isPicking}
+                    onPress={saveToken}
+                />
+            }
         >
-            <ArtworkSection control={control} />
+            <ArtworkSection control={control} isPicking={isPicking} onPickingChange={setIsPicking} />
             <DraftField control={control} name='name' autoCapitalize='words' autoCorrect={false} />
             <DraftField control={control} name='typeLine' autoCapitalize='words' />
             <View style={styles.columns}>

@@ -8,7 +8,7 @@ import { FavoriteTile } from './FavoriteTile';
 import styles from './style';
 import { useFavorites } from './useFavorites';
 import { useManagers } from 'App/AppContext';
-import { Button, CardGrid, EmptyState, LoadingState, Page, Text } from 'Interface/Components';
+import { Button, CardGrid, EmptyState, LoadingState, Page, ResultCount } from 'Interface/Components';
 import { CardDataGate, PrintProgress } from 'Interface/Widgets';
 import { colors } from 'res/themes';
 
@@ -67,11 +67,7 @@ export function Favorites() {
                     renderCard={(entry, width) => (
                         <FavoriteTile entry={entry} width={width} onPrint={printEntry} onRemove={removeEntry} />
                     )}
-                    ListHeaderComponent={
-                        <Text variant='label' color='textSecondary' style={styles.count}>
-                            {t('favorites.count', { count: entries.length })}
-                        </Text>
-                    }
+                    ListHeaderComponent={<ResultCount>{t('favorites.count', { count: entries.length })}</ResultCount>}
                 />
             ) : (
                 <Placeholder isLoading={entries === null} hasStoredFavorites={hasStoredFavorites} />

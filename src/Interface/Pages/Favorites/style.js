@@ -4,7 +4,6 @@ import { colors, radii, sizes } from 'res/themes';
 
 export default StyleSheet.create({
     emptyArea: { flex: 1, paddingHorizontal: sizes.pagePadding },
-    count: { paddingBottom: 10 },
     name: { marginTop: 7 },
     tileActions: { flexDirection: 'row', gap: 8, marginVertical: 6 },
     tileButton: { borderRadius: radii.button, backgroundColor: colors.surface },

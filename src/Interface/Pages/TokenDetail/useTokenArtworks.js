@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
 import { useAdapters, useManagers, useManagerState } from 'App/AppContext';
-import { findPinnedArtwork, isArtworkEligible } from 'Domain/Cards/artworkSelection';
+import { isArtworkEligible } from 'Domain/Cards/artworkSelection';
 
 /**
  * @typedef {object} Slide
@@ -14,12 +14,13 @@ import { findPinnedArtwork, isArtworkEligible } from 'Domain/Cards/artworkSelect
 const SLIDE_WITHOUT_ARTWORK = { artwork: null, status: 'eligible', isSkipped: false, isFavorite: false };
 
 function useSlides(card) {
-    const { pinnedArtworkIds, excludedArtworkIds, favorites } = useManagerState('artworks', (state) => state);
+    const { artworks } = useManagers();
+    const { excludedArtworkIds, favorites } = useManagerState('artworks', (state) => state);
     const isCrossoverAllowed = useManagerState('settings', (state) => state.isCrossoverAllowed);
-    const pinnedArtwork = findPinnedArtwork(card.artworks, pinnedArtworkIds);
+    const pinnedArtworkId = useManagerState('artworks', () => artworks.getPinnedArtworkId(card));
 
     function getStatus(artwork) {
-        if (artwork === pinnedArtwork) return 'pinned';
+        if (artwork.id === pinnedArtworkId) return 'pinned';
         if (isArtworkEligible(artwork, { excludedArtworkIds, isCrossoverAllowed })) return 'eligible';
         return excludedArtworkIds.includes(artwork.id) ? 'excluded' : 'crossover';
     }

@@ -2,7 +2,7 @@ import { View } from 'react-native';
 
 import styles from './style';
 import { CardImage } from '../CardImage';
-import { Text } from 'Interface/Components';
+import { TileLabel } from 'Interface/Components';
 import { getRarityColor } from 'Interface/format/describePrinting';
 import { Touchable } from 'Interface/Primitives';
 
@@ -14,12 +14,7 @@ export function PrintingTile({ thumbnail, face, title, caption, rarity, outlineC
                 <CardImage source={thumbnail} face={face} width={width} />
                 {outlineColor && <View style={[styles.outline, { borderColor: outlineColor }]} />}
             </View>
-            <Text testID='printing-title' variant='captionStrong' numberOfLines={2} style={styles.title}>
-                {title}
-            </Text>
-            <Text variant='caption' numberOfLines={2} style={[styles.caption, { color: getRarityColor(rarity) }]}>
-                {caption}
-            </Text>
+            <TileLabel title={title} caption={caption} captionColor={getRarityColor(rarity)} />
         </Touchable>
     );
 }

@@ -15,6 +15,7 @@ export const SetCardTile = memo(({ setCard, outlineColor, width }) => {
     return (
         <PrintingTile
             thumbnail={thumbnail}
+            face={{ name, typeLine: '', text: '', power: null }}
             title={name}
             caption={`${rarityText} ${describeCollectorNumber(setCard)}`}
             rarity={rarity}

@@ -1,16 +1,16 @@
 import { memo } from 'react';
 
-import styles from './style';
 import { TokenImage } from '../TokenImage';
-import { useManagers } from 'App/AppContext';
-import { Text } from 'Interface/Components';
-import { describeToken } from 'Interface/format/describeToken';
+import { useManagers, useManagerState } from 'App/AppContext';
+import { TileLabel } from 'Interface/Components';
+import { describeDistinctly } from 'Interface/format/describeToken';
 import { useCard } from 'Interface/hooks/useCard';
 import { Touchable } from 'Interface/Primitives';
 
 function Tile({ token, artist, artworkId, thumbnail, width }) {
     const { navigation } = useManagers();
-    const description = describeToken(token.face);
+    const faces = useManagerState('cards', (state) => state.tokens).map(({ face }) => face);
+    const description = describeDistinctly(token.face, faces);
 
     return (
         <Touchable
@@ -19,17 +19,7 @@ function Tile({ token, artist, artworkId, thumbnail, width }) {
             onPress={() => navigation.openPage('TokenDetail', { tokenId: token.id, artworkId })}
         >
             <TokenImage isCustom={token.isCustom} face={token.face} source={thumbnail} width={width} />
-            <Text variant='captionStrong' numberOfLines={2} style={styles.name}>
-                {token.face.name}
-            </Text>
-            <Text variant='caption' color='textSecondary' numberOfLines={2} style={styles.caption}>
-                {description}
-            </Text>
-            {Boolean(artist) && (
-                <Text variant='caption' color='highlight' numberOfLines={1} style={styles.caption}>
-                    {artist}
-                </Text>
-            )}
+            <TileLabel title={token.face.name} caption={description} highlightedText={artist} />
         </Touchable>
     );
 }

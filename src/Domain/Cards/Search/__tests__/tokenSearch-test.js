@@ -10,7 +10,7 @@ const TOKENS = [
     createToken('Treasure', { kinds: ['artifact'], artists: ['Sample Studio A', 'Zoë Q. T. Exemplaire'] }),
     createToken('Zombie Army', { stats: '0/0' }),
     createToken('Zombie', { stats: '2/2', colors: ['B'], artists: ['Sample Studio A'] }),
-    createToken('Pirate', { keywords: ['Menace'] }),
+    createToken('Pirate', { text: 'Menace', keywords: ['Menace'] }),
     createToken('Zombie', { stats: '*/*' }),
     createToken('Ajani’s Pridemate'),
     createToken('Assembly-Worker', { kinds: ['creature', 'artifact'] }),
