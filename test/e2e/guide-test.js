@@ -39,7 +39,7 @@ it('performs a voice command from its button in the Guide', async () => {
 
 it('retires the life hint once a seat is tapped', async () => {
     const app = await openApp();
-    const lifeHint = app.findText('Tap the top or bottom of your seat for life.');
+    const lifeHint = app.findText('Tap + or − on your seat.');
     await expectVisible(lifeHint);
 
     await tapSeat(app, 1, 'top');

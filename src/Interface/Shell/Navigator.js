@@ -1,5 +1,6 @@
 import { DarkTheme, NavigationContainer, StackActions, useNavigationContainerRef } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { Keyboard } from 'react-native';
 
 import { useManagers } from 'App/AppContext';
 import * as Pages from 'Interface/Pages';
@@ -15,9 +16,15 @@ export function Navigator() {
     const { navigation } = useManagers();
     const container = useNavigationContainerRef();
 
+    function openPage(name, params) {
+        // Android keeps the keyboard of the previous page open.
+        Keyboard.dismiss();
+        container.navigate(name, params, { pop: true });
+    }
+
     function handleReady() {
         navigation.attachRouter({
-            openPage: (name, params) => container.navigate(name, params, { pop: true }),
+            openPage,
             closePage: () => container.canGoBack() && container.goBack(),
             closeAllPages: () => container.canGoBack() && container.dispatch(StackActions.popToTop())
         });

@@ -9,13 +9,21 @@ function useCardDataStep() {
     const { t } = useTranslation();
     const { catalog } = useManagers();
     const isDone = useManagerState('catalog', (state) => state.status !== 'missing');
-    const isDownloading = useManagerState('catalog', (state) => state.update !== null);
+    const phase = useManagerState('catalog', (state) => state.update?.phase);
+    const errorCode = useManagerState('catalog', (state) => state.updateError);
+    const pendingText = phase
+        ? t('onboarding.checklist.cardData.running', { phase: t(`catalog.phases.${phase}.title`) })
+        : t('onboarding.checklist.cardData.pending');
     return {
         name: 'cardData',
         icon: Download,
         isDone,
-        isDownloading,
-        text: t(isDone ? 'onboarding.checklist.cardData.done' : 'onboarding.checklist.cardData.pending'),
+        isDownloading: phase !== undefined,
+        text: isDone ? t('onboarding.checklist.cardData.done') : pendingText,
+        error: errorCode && {
+            title: t(`catalog.errors.${errorCode}.title`),
+            message: t(`catalog.errors.${errorCode}.message`)
+        },
         action: { label: t('onboarding.checklist.cardData.action'), onPress: catalog.updateCardData }
     };
 }
@@ -57,7 +65,11 @@ function usePrinterStep() {
     };
 }
 
-/** Returns the steps of the first-run checklist, each with its state, text and action. */
+/** Returns the `steps` of the first-run checklist, each with its state, text and action, and their progress. */
 export function useSetupSteps() {
-    return [useCardDataStep(), useMicrophoneStep(), usePrinterStep()];
+    const isDismissed = useManagerState('onboarding', (state) => state.isChecklistDismissed);
+    const steps = [useCardDataStep(), useMicrophoneStep(), usePrinterStep()];
+    const doneCount = steps.filter((step) => step.isDone).length;
+    const isComplete = doneCount === steps.length;
+    return { steps, doneCount, isComplete, hasReminder: !isComplete && !isDismissed };
 }

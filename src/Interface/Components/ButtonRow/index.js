@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import styles from './style';
 import { Button } from '../Button';
 
-/** Buttons of equal width. Each item of `buttons` holds the props of one Button. */
+/** Buttons side by side, or stacked when a label needs more room. Each item of `buttons` holds one Button's props. */
 export function ButtonRow({ buttons }) {
     return (
         <View style={styles.row}>

@@ -19,7 +19,7 @@ export function Dialog({ title, message, footer, onClose, testID, children }) {
                     <ScrollView
                         keyboardShouldPersistTaps='handled'
                         alwaysBounceVertical={false}
-                        contentContainerStyle={styles.content}
+                        contentContainerStyle={[styles.content, footer && styles.contentAboveFooter]}
                     >
                         <View>
                             <Text role='heading' variant='title'>

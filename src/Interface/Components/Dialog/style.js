@@ -13,5 +13,6 @@ export default StyleSheet.create({
     },
     panel: { width: '100%', maxWidth: 440, flexShrink: 1, padding: 0, gap: 0 },
     content: { gap: 16, padding: 20 },
-    footer: { paddingHorizontal: 20, paddingBottom: 20 }
+    contentAboveFooter: { paddingBottom: 8 },
+    footer: { padding: 20, paddingTop: 12 }
 });

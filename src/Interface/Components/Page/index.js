@@ -33,7 +33,14 @@ export function Page({ title, actions, footer, isScrollable = true, isWide = fal
             >
                 <View style={[styles.header, columnStyle]}>
                     <IconButton icon={ChevronLeft} size={26} label={t('common.back')} onPress={navigation.closePage} />
-                    <Text role='heading' variant='title' numberOfLines={1} style={styles.title}>
+                    <Text
+                        role='heading'
+                        variant='title'
+                        numberOfLines={1}
+                        adjustsFontSizeToFit
+                        minimumFontScale={0.7}
+                        style={styles.title}
+                    >
                         {title}
                     </Text>
                     {actions}

@@ -4,6 +4,9 @@ import { LiveText } from './LiveText';
 import styles from './style';
 import { colors, sizes } from 'res/themes';
 
+/** Large type grows less than body text, as in the system's own text styles. */
+const MAX_FONT_SCALES_BY_VARIANT = { title: 1.25, heading: 1.4 };
+
 /**
  * @param {object} props
  * @param {'title' | 'heading' | 'body' | 'strong' | 'caption' | 'captionStrong' | 'label' | 'numeral'} [props.variant]
@@ -13,7 +16,7 @@ export function Text({ variant = 'body', color = 'textPrimary', isCentered = fal
     const TextComponent = textProps['aria-live'] ? LiveText : NativeText;
     return (
         <TextComponent
-            maxFontSizeMultiplier={sizes.maxFontScale}
+            maxFontSizeMultiplier={MAX_FONT_SCALES_BY_VARIANT[variant] ?? sizes.maxFontScale}
             style={[styles[variant], { color: colors[color] }, isCentered && styles.centered, style]}
             {...textProps}
         />

@@ -1,18 +1,15 @@
-import Check from 'lucide-react-native/icons/check';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
-import styles from './style';
+import { SetupStep } from './SetupStep';
 import { useManagers } from 'App/AppContext';
-import { Button, ButtonRow, Dialog, FactRow } from 'Interface/Components';
+import { ButtonRow, Dialog } from 'Interface/Components';
 import { useSetupSteps } from 'Interface/hooks/useSetupSteps';
-import { CardDataProgress } from 'Interface/Widgets';
-import { colors } from 'res/themes';
 
 export function SetupChecklist({ onClose }) {
     const { t } = useTranslation();
     const { onboarding } = useManagers();
-    const steps = useSetupSteps();
+    const { steps, isComplete, hasReminder } = useSetupSteps();
+    const nextStep = steps.find((step) => !step.isDone && !step.isDownloading);
 
     function dismissChecklist() {
         onboarding.dismissChecklist();
@@ -20,27 +17,17 @@ export function SetupChecklist({ onClose }) {
     }
 
     const dismissButton = { label: t('onboarding.checklist.hide'), variant: 'plain', onPress: dismissChecklist };
-    const closeButton = { label: t('common.close'), onPress: onClose };
-    const buttons = steps.every((step) => step.isDone) ? [closeButton] : [dismissButton, closeButton];
+    const closeButton = { label: t('common.close'), variant: nextStep ? 'secondary' : 'primary', onPress: onClose };
 
     return (
         <Dialog
-            title={t('onboarding.checklist.title')}
-            message={t('onboarding.checklist.message')}
-            footer={<ButtonRow buttons={buttons} />}
+            title={t(isComplete ? 'onboarding.checklist.completeTitle' : 'onboarding.checklist.title')}
+            message={t(isComplete ? 'onboarding.checklist.completeMessage' : 'onboarding.checklist.message')}
+            footer={<ButtonRow buttons={hasReminder ? [dismissButton, closeButton] : [closeButton]} />}
             onClose={onClose}
         >
-            {steps.map(({ name, icon, text, isDone, isDownloading, action }) => (
-                <View key={name} style={styles.step}>
-                    <FactRow
-                        icon={isDone ? Check : icon}
-                        tint={isDone ? colors.success : colors.link}
-                        title={t(`onboarding.checklist.${name}.title`)}
-                        text={text}
-                    />
-                    {!isDone && isDownloading && <CardDataProgress />}
-                    {!isDone && !isDownloading && <Button variant='secondary' {...action} />}
-                </View>
+            {steps.map((step) => (
+                <SetupStep key={step.name} step={step} isNext={step === nextStep} />
             ))}
         </Dialog>
     );

@@ -1,3 +1,4 @@
+import Mic from 'lucide-react-native/icons/mic';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Svg from 'react-native-svg';
@@ -7,7 +8,7 @@ import { FingerTrail } from './FingerTrail';
 import { MiniatureBoard } from './MiniatureBoard';
 import styles from './style';
 import { useLoopProgress } from './useLoopProgress';
-import { Panel, Text } from 'Interface/Components';
+import { Icon, Panel, Text } from 'Interface/Components';
 
 export function Demonstration({ topic, stepName }) {
     const { t } = useTranslation();
@@ -23,6 +24,9 @@ export function Demonstration({ topic, stepName }) {
                         <FingerTrail key={index} points={points} progress={progress} fingerRadius={12} />
                     ))}
                 </Svg>
+                <View style={styles.microphone}>
+                    <Icon icon={Mic} size={16} color='textOnAccent' />
+                </View>
             </View>
             <View accessible>
                 <View style={styles.titleRow}>

@@ -1,4 +1,4 @@
-import { Circle, G, Rect, Text as SvgText } from 'react-native-svg';
+import { Circle, G, Path, Rect, Text as SvgText } from 'react-native-svg';
 
 import { DEMO_BOARD } from './demonstrations';
 import { colors, fonts, seatColors } from 'res/themes';
@@ -7,7 +7,10 @@ const { width, height, dialRadius } = DEMO_BOARD;
 const SEAT_WIDTH = width / 2 - 2;
 const SEAT_HEIGHT = height / 2 - 2;
 const LIFE_TOTAL = 40;
+const ATTACKER_SEAT_INDEX = 3;
 const STRIP_AMOUNTS = [1, 2, 3, 4, 5];
+/** A plus sign above the life total and a minus sign below it. */
+const LIFE_SIGNS_PATH = `M${SEAT_WIDTH / 2},8 v8 m-4,-4 h8 m-8,${SEAT_HEIGHT - 24} h8`;
 const NUMERAL_PROPS = { textAnchor: 'middle', fontFamily: fonts.numeralBold, fill: colors.white };
 
 const SEATS = [
@@ -20,7 +23,7 @@ const SEATS = [
 function DamageStrip() {
     return (
         <G transform='translate(172 100)'>
-            <Rect width={138} height={56} rx={10} fill={seatColors[0].middle} />
+            <Rect width={138} height={56} rx={10} fill={seatColors[ATTACKER_SEAT_INDEX].middle} />
             {STRIP_AMOUNTS.map((amount, index) => (
                 <SvgText key={amount} x={20 + index * 23.5} y={24} fontSize={18} {...NUMERAL_PROPS}>
                     {amount}
@@ -49,6 +52,7 @@ export function MiniatureBoard({ hasStrip }) {
                     <SvgText x={SEAT_WIDTH / 2} y={57} fontSize={44} opacity={0.85} {...NUMERAL_PROPS}>
                         {LIFE_TOTAL}
                     </SvgText>
+                    <Path d={LIFE_SIGNS_PATH} stroke={colors.white} strokeWidth={1.5} strokeLinecap='round' />
                 </G>
             ))}
             {hasStrip && <DamageStrip />}

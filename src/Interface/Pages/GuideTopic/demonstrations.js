@@ -21,7 +21,7 @@ function createDialTurn(direction) {
 export const DEMONSTRATIONS = {
     life: { tap: { paths: [createTouch(290, 104)] }, hold: { paths: [createTouch(290, 152)] } },
     damage: {
-        drag: { paths: [parsePath('40,20 206,20')] },
+        drag: { paths: [parsePath('40,156 206,156')] },
         slide: { paths: [parsePath('192,143 286,143')], hasStrip: true }
     },
     undo: { undo: { paths: [createDialTurn(-1)] }, redo: { paths: [createDialTurn(1)] } },

@@ -4,6 +4,7 @@ import { DEMO_BOARD } from './demonstrations';
 
 export default StyleSheet.create({
     board: { width: '100%', aspectRatio: DEMO_BOARD.width / DEMO_BOARD.height },
+    microphone: { position: 'absolute', width: '100%', height: '100%', alignItems: 'center', justifyContent: 'center' },
     titleRow: {
         flexDirection: 'row',
         flexWrap: 'wrap',

@@ -4,25 +4,32 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import styles from './style';
+import { describeProgress } from '../CardDataProgress/describeProgress';
 import { useManagers, useManagerState } from 'App/AppContext';
 import { getHintTopic } from 'Domain/Onboarding/hints';
 import { Chip, Icon, IconButton, Text } from 'Interface/Components';
 import { useSetupSteps } from 'Interface/hooks/useSetupSteps';
 import { Touchable } from 'Interface/Primitives';
 
-const MAX_HINT_FONT_SCALE = 1.2;
+const MAX_FONT_SCALE = 1.2;
+
+function describeUpdate(update, t) {
+    const { downloadFraction, importFraction } = describeProgress(update, t);
+    return t('onboarding.cardDataProgress', { percent: Math.floor((100 * (downloadFraction + importFraction)) / 2) });
+}
 
 /** The next gesture hint and the set-up progress. It sits below the seats, so that it covers none of them. */
 export function FirstRunBar() {
     const { t } = useTranslation();
     const { navigation, onboarding } = useManagers();
     const topic = useManagerState('onboarding', getHintTopic);
-    const isChecklistDismissed = useManagerState('onboarding', (state) => state.isChecklistDismissed);
-    const steps = useSetupSteps();
-    const doneCount = steps.filter((step) => step.isDone).length;
-    const hasChecklist = !isChecklistDismissed && doneCount < steps.length;
-    if (!topic && !hasChecklist) return null;
+    const update = useManagerState('catalog', (state) => state.update);
+    const { steps, doneCount, hasReminder } = useSetupSteps();
+    if (!topic && !hasReminder) return null;
 
+    const progressLabel = update
+        ? describeUpdate(update, t)
+        : t('onboarding.progress', { doneCount, stepCount: steps.length });
     const openChecklist = () => navigation.openOverlay('SetupChecklist');
     const openTopic = () => navigation.openPage('GuideTopic', { topic });
 
@@ -33,16 +40,18 @@ export function FirstRunBar() {
                 <Text
                     variant='caption'
                     numberOfLines={2}
-                    maxFontSizeMultiplier={MAX_HINT_FONT_SCALE}
+                    maxFontSizeMultiplier={MAX_FONT_SCALE}
                     style={styles.hintText}
                 >
                     {topic ? t(`onboarding.hints.${topic}`) : t('onboarding.reminder')}
                 </Text>
             </Touchable>
-            {hasChecklist ? (
+            {hasReminder ? (
                 <Chip
                     isSelected
-                    label={t('onboarding.progress', { doneCount, stepCount: steps.length })}
+                    aria-selected={false}
+                    label={progressLabel}
+                    maxFontScale={MAX_FONT_SCALE}
                     onPress={openChecklist}
                 />
             ) : (
