@@ -1,5 +1,4 @@
 import { nodeGraphics } from './fakes/nodeGraphics';
-import { isDotBlack } from 'Domain/Printing/raster';
 import { runInSkiaScope } from 'Rendering/Painting/skiaScope';
 
 export function createPrintFace(fields) {
@@ -33,6 +32,10 @@ export function createGrayBitmap(width, height, getGray) {
 export async function createGrayImage(width, height, getGray) {
     const bitmap = createGrayBitmap(width, height, getGray);
     return runInSkiaScope(await nodeGraphics.loadSkia(), (scope) => scope.createImage(bitmap).encodeToBase64());
+}
+
+export function isDotBlack({ width, bytes }, x, y) {
+    return (bytes[(y * width + x) >> 3] & (0x80 >> (x & 7))) !== 0;
 }
 
 /** Returns the share of black dots in a region, which is given in fractions of the raster. */

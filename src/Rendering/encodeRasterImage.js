@@ -1,15 +1,16 @@
 import { runInSkiaScope } from './Painting/skiaScope';
-import { isDotBlack } from 'Domain/Printing/raster';
 
-/** Returns `raster` as a PNG data URI, with black dots on a transparent ground. */
-export function encodeRasterImage(skia, raster) {
-    const { width, height } = raster;
+const ALPHA_OFFSET = 3;
+
+/** Returns a Raster as a PNG data URI, with black dots on a transparent background. */
+export function encodeRasterImage(skia, { width, height, bytes }) {
     const pixels = new Uint8Array(width * height * 4);
-    for (let y = 0; y < height; y++) {
-        for (let x = 0; x < width; x++) {
-            if (isDotBlack(raster, x, y)) pixels[(y * width + x) * 4 + 3] = 255;
+    bytes.forEach((bits, byteIndex) => {
+        if (bits === 0) return;
+        for (let bitIndex = 0; bitIndex < 8; bitIndex++) {
+            if (bits & (0x80 >> bitIndex)) pixels[(byteIndex * 8 + bitIndex) * 4 + ALPHA_OFFSET] = 255;
         }
-    }
+    });
     const base64 = runInSkiaScope(skia, (scope) => scope.createImage({ width, height, pixels }).encodeToBase64());
     return `data:image/png;base64,${base64}`;
 }

@@ -1,5 +1,3 @@
-import { getLuminance } from './luminance';
-
 /** Fractions of the image's width or height. */
 const EDGE_ARTIFACT_DEPTH = 0.012;
 const MAX_BORDER_DEPTH = 0.06;
@@ -9,6 +7,12 @@ const LUMINANCE_TOLERANCE = 36;
 
 /** The border that is kept, so that the white credit line does not run into the blank paper. */
 const MARGIN_LINE_COUNT = 2.5;
+
+/** Returns the Rec. 601 luminance, 0 to 255, of one pixel of a Bitmap. */
+function getLuminance({ pixels, width }, x, y) {
+    const index = (y * width + x) * 4;
+    return (pixels[index] * 77 + pixels[index + 1] * 150 + pixels[index + 2] * 29) >> 8;
+}
 
 /**
  * Returns the fraction of `lineCount` that the border takes on one edge: the lines that have one luminance throughout.

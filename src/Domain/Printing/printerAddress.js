@@ -6,7 +6,8 @@ const MAX_ADDRESS_LENGTH = 300;
 const NON_RAW_PORTS = [80, 443, 515, 631];
 
 const LABEL_PATTERN = /^(?:ip(?:v4)?(?: address)?|address|host)\s*[:=\s]\s*(?=\S+[.,:])/;
-const SCHEME_PATTERN = /^(?:[a-z]+:\/\/|tcp:|\/\/)/;
+/** Also matches a scheme that lacks its colon or a slash. */
+const SCHEME_PATTERN = /^(?:[a-z]+:\/+|[a-z]*\/\/|(?:https?|tcp):)/;
 /** A shorter number after a bare space is more likely a split octet than a port. */
 const TRAILING_PORT_PATTERN = /([^\s.,:])(?:,?\s+port:?\s*(\d+)|\s+(\d{4,}))$/;
 const HOST_NAME_LABEL_PATTERN = /^[a-z\d_](?:[a-z\d_-]*[a-z\d_])?$/;
@@ -39,7 +40,7 @@ function extractAuthority(text) {
         .replace(/[\u200b-\u200f\u202a-\u202e"'“”‘’<>]/g, '')
         .trim()
         .replace(LABEL_PATTERN, '')
-        .replace(/^(\d+)\s+(\d+)\s+(\d+)\s+(\d+)/, '$1.$2.$3.$4')
+        .replace(/^(\d+)[\s-]+(\d+)[\s-]+(\d+)[\s-]+(\d+)(?![\w.-])/, '$1.$2.$3.$4')
         .replace(TRAILING_PORT_PATTERN, '$1:$2$3')
         .replace(/\s*([.,。:/])\s*/g, '$1')
         .replace(SCHEME_PATTERN, '')
@@ -52,6 +53,7 @@ function parseHost(host) {
     if (/^[\d.]+$/.test(host)) {
         const ipv4 = normalizeIpv4(host);
         if (ipv4 === '0.0.0.0') return { errorCode: 'unassigned' };
+        if (ipv4?.startsWith('255.')) return { errorCode: 'subnetMask' };
         return ipv4 ? { host: ipv4 } : { errorCode: 'invalidIp' };
     }
     if (/^([a-f\d]{2}[:-]){5}[a-f\d]{2}$/.test(host)) return { errorCode: 'macAddress' };

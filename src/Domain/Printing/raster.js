@@ -24,19 +24,18 @@ export function thresholdImage({ pixels, width, height }) {
 
 /** Adds the black dots of `source` to `target`, with the top left corner at dot `left` of row `top`. */
 export function overlayRaster(target, source, left, top) {
-    const sourceRowByteCount = source.width / 8;
+    const [targetBytes, sourceBytes] = [target.bytes, source.bytes];
+    const rowByteCount = source.width / 8;
     const shift = left & 7;
+    let sourceIndex = 0;
 
     for (let y = 0; y < source.height; y++) {
-        const targetOffset = ((top + y) * target.width + left) >> 3;
-        for (let index = 0; index < sourceRowByteCount; index++) {
-            const bits = source.bytes[y * sourceRowByteCount + index];
-            target.bytes[targetOffset + index] |= bits >> shift;
-            if (shift > 0) target.bytes[targetOffset + index + 1] |= bits << (8 - shift);
+        let targetIndex = ((top + y) * target.width + left) >> 3;
+        for (const endIndex = sourceIndex + rowByteCount; sourceIndex < endIndex; sourceIndex++, targetIndex++) {
+            const bits = sourceBytes[sourceIndex];
+            if (bits === 0) continue;
+            targetBytes[targetIndex] |= bits >> shift;
+            if (shift > 0) targetBytes[targetIndex + 1] |= bits << (8 - shift);
         }
     }
-}
-
-export function isDotBlack({ width, bytes }, x, y) {
-    return (bytes[(y * width + x) >> 3] & (0x80 >> (x & 7))) !== 0;
 }

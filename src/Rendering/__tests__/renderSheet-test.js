@@ -1,9 +1,8 @@
 import { renderSheet } from '../renderSheet';
 import { getPrintFormat } from 'Domain/Printing/printFormat';
 import { createPrinter, MAX_CUTTER_OFFSET_MM } from 'Domain/Printing/profiles';
-import { isDotBlack } from 'Domain/Printing/raster';
 import { nodeGraphics } from 'test/fakes/nodeGraphics';
-import { createGrayImage, createPrintFace, getBlackShare } from 'test/printFixtures';
+import { createGrayImage, createPrintFace, getBlackShare, isDotBlack } from 'test/printFixtures';
 
 const CUTTER = { profileId: 'epson-tm-m30' };
 const CARD_IMAGE = { type: 'cardImage' };

@@ -1,9 +1,8 @@
 import fc from 'fast-check';
 
 import { ditherImage } from '../ditherImage';
-import { isDotBlack } from '../raster';
 import { TONE_CURVES } from '../toneCurves';
-import { createGrayBitmap, getBlackShare } from 'test/printFixtures';
+import { createGrayBitmap, getBlackShare, isDotBlack } from 'test/printFixtures';
 
 const LINEAR_CURVE = Array.from({ length: 256 }, (_, luminance) => luminance);
 

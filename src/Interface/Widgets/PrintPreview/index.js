@@ -1,18 +1,16 @@
+import ImageOff from 'lucide-react-native/icons/image-off';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, Image, View } from 'react-native';
 
+import { Notice } from './Notice';
 import { Paper } from './Paper';
 import styles from './style';
 import { usePrintPreview } from './usePrintPreview';
-import { Button, Text } from 'Interface/Components';
+import { Icon } from 'Interface/Components';
 import { paperColors } from 'res/themes/prints';
 
 /** The share of the paper's width that the print covers. */
 const PRINT_WIDTH_SHARE = 0.92;
-
-/** Heights per width, for the blank paper that is shown until the first preview is ready. */
-const CARD_PROPORTION = 88 / 63;
-const SAMPLE_PROPORTION = 1 / 2;
 
 /**
  * Shows the dots that `content` prints on the paired printer, or on 58 mm paper when there is none.
@@ -24,10 +22,10 @@ const SAMPLE_PROPORTION = 1 / 2;
  */
 export function PrintPreview({ content, card, width }) {
     const { t } = useTranslation();
-    const { preview, hasFailed, retryPreview } = usePrintPreview(content, card);
+    const { preview, hasFailed, placeholderAspectRatio, retryPreview } = usePrintPreview(content, card);
     const printWidth = Math.round(width * PRINT_WIDTH_SHARE);
     const margin = width - printWidth;
-    const blankHeight = printWidth * (content.type === 'sample' ? SAMPLE_PROPORTION : CARD_PROPORTION);
+    const placeholderHeight = printWidth / placeholderAspectRatio + margin;
 
     function renderPiece(piece, index, { length: total }) {
         const size = { width: printWidth, height: (printWidth * piece.height) / piece.width };
@@ -51,18 +49,16 @@ export function PrintPreview({ content, card, width }) {
         <View testID='print-preview' style={[styles.container, { width }]}>
             {preview?.pieces.map(renderPiece)}
             {!preview && !hasFailed && (
-                <Paper width={width} innerHeight={blankHeight + margin}>
+                <Paper width={width} innerHeight={placeholderHeight}>
                     <ActivityIndicator aria-label={t('prints.preview.loading')} color={paperColors.ink} />
                 </Paper>
             )}
-            {(hasFailed || preview?.isTextFallback) && (
-                <View style={styles.notice}>
-                    <Text variant='caption' color='textSecondary' isCentered>
-                        {hasFailed ? t('prints.preview.failed') : t('prints.preview.textFallback')}
-                    </Text>
-                    <Button variant='secondary' label={t('prints.preview.retry')} onPress={retryPreview} />
-                </View>
+            {hasFailed && (
+                <Notice message={t('prints.preview.failed')} minHeight={placeholderHeight} onRetry={retryPreview}>
+                    <Icon icon={ImageOff} size={26} color='textSecondary' />
+                </Notice>
             )}
+            {preview?.isTextFallback && <Notice message={t('prints.preview.textFallback')} onRetry={retryPreview} />}
         </View>
     );
 }

@@ -1,9 +1,19 @@
 import { useEffect, useRef, useState } from 'react';
 
 import { useAdapters, useManagers, useManagerState } from 'App/AppContext';
+import { getPrintFormat } from 'Domain/Printing/printFormat';
 
 /** Rendering blocks the JavaScript thread, so it waits for a pause in typing or dragging. */
 const DEBOUNCE_MS = 150;
+
+const SAMPLE_ASPECT_RATIO = 2;
+
+/** The placeholder has the usual shape of the print, so that the page does not move when the preview arrives. */
+function getPlaceholderAspectRatio(content, printer) {
+    if (content.type === 'sample') return SAMPLE_ASPECT_RATIO;
+    const { paperDotCount, height, dotsPerUnit } = getPrintFormat(printer);
+    return paperDotCount / (height * dotsPerUnit);
+}
 
 /** Keeps the last `preview` while a newer one renders. */
 export function usePrintPreview(content, card) {
@@ -40,5 +50,5 @@ export function usePrintPreview(content, card) {
         setAttemptCount(attemptCount + 1);
     }
 
-    return { ...result, retryPreview };
+    return { ...result, placeholderAspectRatio: getPlaceholderAspectRatio(content, printer), retryPreview };
 }
