@@ -6,6 +6,8 @@ import {
     listDamageStats
 } from 'Domain/Game/stats';
 
+export { createLifeEvent } from 'Domain/Game/stats';
+
 export const GAME_SETUP = {
     id: 'test-game',
     startedAt: 0,
@@ -15,10 +17,6 @@ export const GAME_SETUP = {
     modeState: null,
     firstPlayerIndex: null
 };
-
-export function createLifeEvent(seatIndex, amount) {
-    return { kind: 'changeLife', payload: { seatIndex, amount } };
-}
 
 export function createDamageEvent({ seatIndex, sourceIndex, partner = 'A', amount }) {
     return createStatEvent(seatIndex, createDamageStat(sourceIndex, partner), amount);

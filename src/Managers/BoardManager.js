@@ -112,5 +112,10 @@ export function createBoardManager({ adapters, game, navigation, voice, onboardi
         layout = boardLayout;
     }
 
+    // One finger's dial step can remove a seat before the other touches of the same event are processed.
+    game.store.subscribe((state, previousState) => {
+        if (state.game?.playerCount !== previousState.game?.playerCount) cancelInput();
+    });
+
     return { store, setLayout, handleTouches, performGesture, cancelInput };
 }

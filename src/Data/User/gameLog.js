@@ -54,7 +54,7 @@ export function openGameLog({ files, clock }, userStorage) {
             buffer.header = null;
         }
         const recordCount = buffer.records.length;
-        if (recordCount > 0) await files.appendText(LOG_PATH, buffer.records.join(''));
+        if (recordCount > 0) await storage.appendText(buffer.records.join(''));
         buffer.records.splice(0, recordCount);
     }
 

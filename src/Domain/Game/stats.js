@@ -50,6 +50,10 @@ export function getStatRange(stat) {
     return { stepSize, maxValue: isDesignation(stat) ? 1 : MAX_STAT_VALUE - (MAX_STAT_VALUE % stepSize) };
 }
 
+export function createLifeEvent(seatIndex, amount) {
+    return { kind: 'changeLife', payload: { seatIndex, amount } };
+}
+
 /** Returns the game event that adds the signed `amount` to `stat`. */
 export function createStatEvent(seatIndex, stat, amount) {
     const { name, sourceIndex, partner } = stat;

@@ -18,7 +18,7 @@ const PHASES = {
     slide: slidePhase,
     dial: dialPhase,
     microphone: microphonePhase,
-    // An inert pointer landed on no control, but can join a multi-finger gesture. A consumed pointer cannot.
+    // An inert pointer has no action of its own, but can join a multi-finger gesture. A consumed pointer cannot.
     inert: {},
     consumed: {}
 };
@@ -71,6 +71,7 @@ function reduceDown(previousState, { pointerId, point, time }, context) {
         startTime: time,
         groupTime: getGroupTime(state.pointers, time),
         hasMoved: false,
+        sourceIndex: null,
         deadline: null
     };
     const transition = startPointer(pointer, { ...context, ...state });

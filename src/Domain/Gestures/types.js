@@ -7,6 +7,7 @@
  * @property {number} startTime
  * @property {number} groupTime The start time of the first pointer that landed together with this one.
  * @property {boolean} hasMoved Whether it has ever left the tap tolerance.
+ * @property {number | null} sourceIndex The seat where its damage drag began, or null if it has never been a drag.
  * @property {number | null} deadline The time at which the phase's `onDeadline` runs.
  *
  * @typedef {object} Strip An open amount selector. A seat has at most one.

@@ -86,6 +86,16 @@ describe('hold', () => {
         expect(board.getSeat(0).life).toBe(20);
     });
 
+    it('does not start under a palm with two contacts', () => {
+        jest.advanceTimersByTime(200);
+        touch.pressPoint(board.getSeatPoint(0, { x: 40, y: 60 }), 1);
+        jest.advanceTimersByTime(3000);
+        touch.releasePoint(0);
+        touch.releasePoint(1);
+
+        expect(board.getEventCount()).toBe(0);
+    });
+
     it('does not start after 11 dp of movement', () => {
         touch.moveBy({ y: 11 });
         jest.advanceTimersByTime(2000);
@@ -134,6 +144,27 @@ describe('glyph', () => {
         touch.releasePoint();
 
         expect(board.getSeat(0).hasBlessing).toBe(true);
+    });
+
+    it('is recognized after a pause at a corner inside a neighbor', () => {
+        touch.pressPoint({ x: 70, y: 220 });
+        touch.moveTo({ x: 240, y: 220 });
+        jest.advanceTimersByTime(400);
+        touch.moveTo({ x: 155, y: 80 });
+        touch.moveTo({ x: 70, y: 220 });
+        touch.releasePoint();
+
+        expect(board.getSeat(0).hasBlessing).toBe(true);
+    });
+
+    it('is recognized when it ends inside a neighbor without returning', () => {
+        touch.pressPoint({ x: 110, y: 100 });
+        touch.moveTo({ x: 220, y: 130 });
+        touch.moveTo({ x: 188, y: 65 });
+        touch.moveTo({ x: 260, y: 90 });
+        touch.releasePoint();
+
+        expect(board.getSeat(0).energy).toBe(1);
     });
 
     it('shows the help and changes nothing on a weak match', () => {

@@ -48,6 +48,16 @@ describe('swipe', () => {
         expect(board.getStrips()).toEqual([]);
     });
 
+    it('is recognized after the fingers wait longer than the hold delay', () => {
+        const points = createFingerPoints(2);
+
+        pressPoints(points);
+        jest.advanceTimersByTime(700);
+        swipeRight(points, 80);
+
+        expect(board.getOpenScreenNames()).toEqual(['Settings']);
+    });
+
     it('needs 60 dp of travel', () => {
         const points = createFingerPoints(2);
 

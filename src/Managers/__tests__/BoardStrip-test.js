@@ -62,6 +62,15 @@ describe('damage drag', () => {
         expect(board.getStrips()).toMatchObject([{ seatIndex: TARGET_INDEX }]);
     });
 
+    it('accepts a path with a right angle', () => {
+        touch.pressPoint({ x: 100, y: 100 });
+        touch.moveBy({ y: 120 });
+        touch.moveBy({ x: 140 });
+        jest.advanceTimersByTime(REST_DURATION_MS);
+
+        expect(board.getStrips()).toMatchObject([{ seatIndex: 1 }]);
+    });
+
     it('does not target a seat that it enters by less than 24 dp', () => {
         const { x, y, height } = board.layout.seats[1];
 
@@ -94,6 +103,69 @@ describe('damage drag', () => {
         touch.releasePoint();
 
         expect(getTargetDamage()).toMatchObject([{ partner: 'A' }]);
+    });
+
+    it('keeps partner A when a slide over the second lane drifts downward', () => {
+        lockTarget({ y: 40 });
+        slideSteps(10, 30);
+        touch.releasePoint();
+
+        expect(getTargetDamage()).toMatchObject([{ partner: 'A' }]);
+    });
+
+    it('keeps partner A when a slide drifts to the edge of the second lane', () => {
+        lockTarget();
+        slideSteps(10, 26);
+        touch.releasePoint();
+
+        expect(getTargetDamage()).toMatchObject([{ partner: 'A' }]);
+    });
+
+    it('returns to partner A in the first lane', () => {
+        lockTarget();
+        slideSteps(3, 55);
+        slideSteps(0, -70);
+        touch.releasePoint();
+
+        expect(getTargetDamage()).toMatchObject([{ partner: 'A' }]);
+    });
+
+    it('keeps the amount when the lifting finger jitters across a step boundary', () => {
+        lockTarget();
+        slideSteps(4.8);
+        slideSteps(-0.4);
+        touch.releasePoint();
+
+        expect(getTargetDamage()).toMatchObject([{ amount: 5 }]);
+    });
+
+    it('counts from the reversal after a slide below zero', () => {
+        lockTarget();
+        slideSteps(-4);
+        slideSteps(3);
+        touch.releasePoint();
+
+        expect(getTargetDamage()).toMatchObject([{ amount: 3 }]);
+    });
+
+    it('deals damage when the drag, lane change and slide form a triangle', () => {
+        touch.pressPoint(board.getSeatPoint(1, { x: -60, y: 20 }));
+        touch.moveTo(board.getSeatPoint(TARGET_INDEX, { x: 140, y: -30 }));
+        jest.advanceTimersByTime(REST_DURATION_MS);
+        slideSteps(0, 100);
+        slideSteps(10, -50);
+        touch.releasePoint();
+
+        expect(getTargetDamage()).toEqual([{ sourceIndex: 1, partner: 'B', amount: 10 }]);
+    });
+
+    it('closes the strip when its seat is removed', () => {
+        lockTarget();
+
+        board.managers.game.setPlayerCount(2);
+        slideSteps(3);
+
+        expect(board.getStrips()).toEqual([]);
     });
 
     it('keeps counting while the finger waits at the edge of the board', () => {
@@ -148,6 +220,14 @@ describe('a strip that was released at zero', () => {
         touch.tapPoint(getCellPoint(0, 5));
 
         expect(getTargetDamage()).toEqual([{ sourceIndex: 0, partner: 'A', amount: 5 }]);
+    });
+
+    it('commits the tapped amount when the finger slips by 14 dp', () => {
+        touch.pressPoint(getCellPoint(0, 5));
+        slideSteps(14 / SLIDE_STEP_DP);
+        touch.releasePoint();
+
+        expect(getTargetDamage()).toMatchObject([{ amount: 5 }]);
     });
 
     it('commits a second slide for the partner of its lane', () => {

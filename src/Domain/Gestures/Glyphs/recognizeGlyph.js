@@ -1,8 +1,10 @@
 import { findAlignment, getWarpedDistance, rotateSamples } from './compareStrokes';
 import { buildTemplates } from './glyphTemplates';
 import { getPathLength, sampleStroke } from './sampleStroke';
+import { getDistance } from '../geometry';
 
-const MIN_PATH_LENGTH_DP = 60;
+export const MIN_GLYPH_LENGTH_DP = 60;
+
 const MAX_STRAIGHTNESS = 0.92;
 const MIN_SIMILARITY = 0.6;
 const MAX_CANDIDATE_COUNT = 48;
@@ -12,8 +14,8 @@ let templates = null;
 
 function isGlyphCandidate(points) {
     const pathLength = getPathLength(points);
-    if (pathLength < MIN_PATH_LENGTH_DP) return false;
-    return getPathLength([points[0], points[points.length - 1]]) / pathLength <= MAX_STRAIGHTNESS;
+    if (pathLength < MIN_GLYPH_LENGTH_DP) return false;
+    return getDistance(points[0], points[points.length - 1]) / pathLength <= MAX_STRAIGHTNESS;
 }
 
 /** Samples the stroke forward and backward, each as drawn and mirrored. */

@@ -1,11 +1,8 @@
+import { getDistance } from '../geometry';
+
 export const SAMPLE_COUNT = 32;
 
-/**
- * @typedef {{ x: number, y: number }} Point
- * @typedef {{ x: number, y: number, tangentX: number, tangentY: number }} Sample
- */
-
-const getDistance = (start, end) => Math.hypot(end.x - start.x, end.y - start.y);
+/** @typedef {{ x: number, y: number, tangentX: number, tangentY: number }} Sample */
 
 export function getPathLength(points) {
     let pathLength = 0;
@@ -38,7 +35,7 @@ export function resamplePath(points, segmentCount) {
 /**
  * Returns the midpoints and unit tangents of SAMPLE_COUNT equal segments, centered and scaled to an RMS radius of 1.
  *
- * @param {Point[]} points
+ * @param {import('../geometry').Point[]} points
  * @returns {Sample[]}
  */
 export function sampleStroke(points) {

@@ -3,6 +3,7 @@ import { HOLD_DELAY_MS, tapControl } from './tap';
 import { getDistance, isInsideBox, toLocalPoint } from '../geometry';
 import { TOUCH_TARGET_DP } from '../Layout/boardLayout';
 import { computeSeatContentLayout } from '../Layout/seatContentLayout';
+import { createLifeEvent } from 'Domain/Game/stats';
 
 const HOLD_INTERVAL_MS = 600;
 const HOLD_LIFE_AMOUNT = 10;
@@ -27,13 +28,26 @@ export function startPress({ point }, seatLayout, { game, time }, isDismissal) {
 }
 
 function repeatLifeChange({ seatIndex, control }, { time }) {
-    const event = { kind: 'changeLife', payload: { seatIndex, amount: control.sign * HOLD_LIFE_AMOUNT } };
+    const event = createLifeEvent(seatIndex, control.sign * HOLD_LIFE_AMOUNT);
     return { pointer: { phase: 'hold', deadline: time + HOLD_INTERVAL_MS }, gestures: [{ type: 'lifeHold', event }] };
+}
+
+/** Several contacts that land on one seat and stay are a palm or a slow multi-finger gesture. */
+function hasConcurrentContact({ id, seatIndex, startTime }, pointers) {
+    return pointers.some(
+        (other) =>
+            other.id !== id && other.seatIndex === seatIndex && Math.abs(other.startTime - startTime) < HOLD_DELAY_MS
+    );
+}
+
+function startHold(pointer, context) {
+    if (hasConcurrentContact(pointer, context.pointers)) return { pointer: { phase: 'inert' } };
+    return pointer.control.type === 'life' ? repeatLifeChange(pointer, context) : {};
 }
 
 export const pressPhase = {
     onMove: (pointer, context) => (pointer.hasMoved ? startStroke(pointer, context) : {}),
-    onDeadline: (pointer, context) => (pointer.control.type === 'life' ? repeatLifeChange(pointer, context) : {}),
+    onDeadline: startHold,
     onUp: tapControl
 };
 

@@ -7,6 +7,7 @@ import { useManagers, useManagerState } from 'App/AppContext';
 import { PARTNERS } from 'Domain/Game/game';
 import {
     COUNTER_STATS,
+    createLifeEvent,
     createStatEvent,
     DESIGNATION_STATS,
     getStatRange,
@@ -118,8 +119,7 @@ export function SeatDetail({ seatIndex, onClose }) {
     const { t } = useTranslation();
     const { game } = useManagers();
     const seat = useManagerState('game', (state) => state.game.seats[seatIndex]);
-    const changeLife = (life) =>
-        game.dispatchEvent({ kind: 'changeLife', payload: { seatIndex, amount: life - seat.life } });
+    const changeLife = (life) => game.dispatchEvent(createLifeEvent(seatIndex, life - seat.life));
 
     // Another player's voice command or dial turn can remove the seat while this overlay is open.
     useEffect(() => {

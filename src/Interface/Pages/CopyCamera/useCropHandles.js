@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { getAdjustableProps } from '../Board/accessibility';
+import { getAdjustableProps } from 'Interface/accessibility';
 import { useManagers } from 'App/AppContext';
 import { moveCrop, resizeCrop } from 'Domain/Camera/cropGeometry';
 import { sizes } from 'res/themes';

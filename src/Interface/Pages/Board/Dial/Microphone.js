@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withRepeat, withTiming } from 'react-native-reanimated';
 
 import styles from './style';
-import { getButtonProps } from '../accessibility';
+import { getButtonProps } from 'Interface/accessibility';
 import { getCircleStyle } from '../style';
 import { useManagers, useManagerState } from 'App/AppContext';
 import { Icon } from 'Interface/Components';

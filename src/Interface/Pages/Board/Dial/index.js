@@ -5,7 +5,7 @@ import { DialSweep } from './DialSweep';
 import { DialTicks } from './DialTicks';
 import { Microphone } from './Microphone';
 import styles from './style';
-import { getButtonProps } from '../accessibility';
+import { getButtonProps } from 'Interface/accessibility';
 import { getCircleStyle } from '../style';
 import { useManagers, useManagerState } from 'App/AppContext';
 import { SEAT_GAP_DP } from 'Domain/Gestures/Layout/boardLayout';

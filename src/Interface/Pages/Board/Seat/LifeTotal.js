@@ -6,10 +6,11 @@ import Animated, { useAnimatedStyle, useSharedValue, withSequence, withTiming } 
 
 import { LifeSign } from './LifeSign';
 import styles from './style';
-import { getAdjustableProps } from '../accessibility';
+import { getAdjustableProps } from 'Interface/accessibility';
 import { Numeral } from '../Numeral';
 import boardStyles, { getBoxStyle } from '../style';
 import { useManagers, useManagerState } from 'App/AppContext';
+import { createLifeEvent } from 'Domain/Game/stats';
 import { formatInteger, formatSignedInteger, isAmbiguousUpsideDown } from 'Interface/format/describeGame';
 import { colors, durations } from 'res/themes';
 import { boardColors } from 'res/themes/board';
@@ -53,7 +54,7 @@ export function LifeTotal({ seatIndex, life, box, isDefeated }) {
     const underlineStyle = { width: underlineWidth, left: (box.width - underlineWidth) / 2, backgroundColor: color };
 
     function changeLife(amount) {
-        board.performGesture({ type: 'lifeTap', event: { kind: 'changeLife', payload: { seatIndex, amount } } });
+        board.performGesture({ type: 'lifeTap', event: createLifeEvent(seatIndex, amount) });
     }
 
     return (

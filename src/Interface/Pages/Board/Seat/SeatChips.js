@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import styles from './style';
-import { getAdjustableProps, getButtonProps } from '../accessibility';
+import { getAdjustableProps, getButtonProps } from 'Interface/accessibility';
 import { Numeral } from '../Numeral';
 import { getBoxStyle } from '../style';
 import { useManagers } from 'App/AppContext';

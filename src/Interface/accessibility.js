@@ -1,4 +1,4 @@
-// The board's gesture handles touch, so its controls are plain views. These props let a screen reader operate them.
+// A control whose touches a gesture handles is a plain view. These props let a screen reader operate it.
 
 const ACTIVATE_ACTIONS = [{ name: 'activate' }];
 const ADJUST_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
