@@ -5,10 +5,22 @@ import { parseCommand } from 'Domain/Voice/parseCommand';
 import { buildVocabulary } from 'Domain/Voice/vocabulary';
 
 /** The id of a creature token is its stats and name, such as '2/2 Zombie'. Any other id is the name. */
-function createToken(id, makerCount, { colors = '', keywords = [], kind = 'artifact', isCustom = false } = {}) {
+function createToken(
+    id,
+    makerCount,
+    { colors = '', keywords = [], text = '', kind = 'artifact', isCustom = false } = {}
+) {
     const [, power = null, toughness = null, name] = /^(?:([\d*]+)\/([\d*]+) )?(.+)/.exec(id);
     const kinds = [power === null ? kind : 'creature'];
-    const face = { name, typeLine: `Token ${kinds[0]} — ${name}`, power, toughness, colors: [...colors], keywords };
+    const face = {
+        name,
+        typeLine: `Token ${kinds[0]} — ${name}`,
+        power,
+        toughness,
+        colors: [...colors],
+        keywords,
+        text
+    };
     return { id, face, kinds, makerCount, isCustom };
 }
 
@@ -27,6 +39,12 @@ const TOKENS = [
     createToken('Night', 48, { kind: 'other' }),
     createToken('2/2 Wolf', 45, { colors: 'G' }),
     createToken('0/0 Orc Army', 35, { colors: 'B' }),
+    createToken('1/1 Saproling', 90, { colors: 'G' }),
+    createToken('1/1 Eldrazi Scion', 30),
+    createToken('Phyrexian Golem', 15),
+    createToken('Golem', 5),
+    createToken('1/1 Rat', 12, { colors: 'B' }),
+    createToken('2/1 Rat', 6, { colors: 'B', text: "This creature can't block." }),
     createToken('2/2 Knight', 25, { colors: 'W', keywords: ['Vigilance'] }),
     createToken('4/4 Angel', 20, { colors: 'W', keywords: ['Flying'] }),
     createToken('1/1 Vampire', 10, { colors: 'W', keywords: ['Lifelink'] }),
@@ -50,8 +68,15 @@ export const CARD_ENTRIES = [
     createCardEntry('Urza’s Saga', 120),
     createCardEntry('Lightning Bolt', 150),
     createCardEntry('Lightning Greaves', 15),
+    createCardEntry('Bolt Bend', 900),
     createCardEntry('Wrath of God', 500),
     createCardEntry('Krenko, Mob Boss', 1000),
+    createCardEntry('Krenko, Tin Street Kingpin', 1200),
+    createCardEntry('Krenko’s Command', 800),
+    createCardEntry('Chatterfang, Squirrel General', 1300),
+    createCardEntry('Sapling Nursery', 3000),
+    createCardEntry('Swords to Plowshares', 10),
+    createCardEntry('Thousand-Year Storm', 1500),
     createCardEntry('Careful Study', 2000),
     createCardEntry('Lim-Dûl’s Vault', 4000),
     createCardEntry('Life // Death', 9000, { aliases: ['Life', 'Death'] }),

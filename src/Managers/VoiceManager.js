@@ -54,25 +54,25 @@ export function createVoiceManager(dependencies) {
     }
 
     /** Without card data, its absence is the cause of every failed lookup. */
-    function refuseCardRequest(reason, { heardText, ...options }) {
+    function refuseCardRequest(reason, { transcript, ...options }) {
         const { status, update } = catalog.store.getState();
-        if (status === 'ready') return toasts.showRefusal(reason, { heardText, ...options });
+        if (status === 'ready') return toasts.showRefusal(reason, { transcript, ...options });
         const label = update ? i18n.t('voice.actions.showDownload') : i18n.t('voice.actions.downloadCardData');
-        return toasts.showRefusal('noCardData', { heardText, actions: [{ label, onPress: downloadCardData }] });
+        return toasts.showRefusal('noCardData', { transcript, actions: [{ label, onPress: downloadCardData }] });
     }
 
-    function refuseUtterance({ reason, command }, heardText) {
-        const actions = [{ label: i18n.t('voice.actions.type'), onPress: () => openTypedCommand(heardText) }];
-        if (reason === 'notFound') refuseCardRequest(reason, { heardText, actions });
-        else toasts.showRefusal(command ?? reason, { heardText, actions, values: { maxQuantity: MAX_QUANTITY } });
+    function refuseUtterance({ reason, command }, transcript) {
+        const actions = [{ label: i18n.t('voice.actions.type'), onPress: () => openTypedCommand(transcript) }];
+        if (reason === 'notFound') refuseCardRequest(reason, { transcript, actions });
+        else toasts.showRefusal(command ?? reason, { transcript, actions, values: { maxQuantity: MAX_QUANTITY } });
     }
 
     async function handleHypotheses(hypotheses) {
         const intent = parseCommand(hypotheses, await loadVocabulary(), cardRequests.getPickedTokenIds());
-        const heardText = hypotheses[0]?.trim() ?? '';
-        if (intent.action === 'none') refuseUtterance(intent, heardText);
-        else if (intent.action === 'command') await commandRunner.runCommand({ ...intent, heardText });
-        else await cardRequests.handleRequest({ ...intent, heardText });
+        const transcript = hypotheses[0]?.trim() ?? '';
+        if (intent.action === 'none') refuseUtterance(intent, transcript);
+        else if (intent.action === 'command') await commandRunner.runCommand({ ...intent, transcript });
+        else await cardRequests.handleRequest({ ...intent, transcript });
     }
 
     function submitText(text) {

@@ -19,11 +19,17 @@ function isPermanentToken({ entries }, { tokenById }) {
 
 /** "Two nights" asks for Knights: with a quantity or "token", a token wins over any other name that sounds the same. */
 function preferHomophoneToken(exactMatch, similarMatches, vocabulary) {
-    if (!exactMatch || isPermanentToken(exactMatch, vocabulary)) return exactMatch;
+    if (isPermanentToken(exactMatch, vocabulary)) return exactMatch;
     const { phrasing, quantity } = exactMatch.reading;
     if (quantity === null && !phrasing.isTokenPreferred) return exactMatch;
     const homophone = similarMatches.find((match) => match.isHomophone && isPermanentToken(match, vocabulary));
     return homophone ? { ...exactMatch, entries: homophone.entries } : exactMatch;
+}
+
+/** "Night with vigilance" asks for a Knight, because Night itself lacks the keyword. */
+function findDescribedHomophone(similarMatches) {
+    const homophone = similarMatches.find((match) => match.isHomophone);
+    return homophone?.reading.keywords.length > 0 ? { ...homophone, isConfident: true } : null;
 }
 
 /**
@@ -35,7 +41,9 @@ function preferHomophoneToken(exactMatch, similarMatches, vocabulary) {
 export function matchCards(utterance, vocabulary, pickedTokenIds) {
     const similarMatches = findSimilarMatches(listCardQueries(utterance, vocabulary), vocabulary);
     const literalMatch = findExactMatch(utterance.phrasingsByHypothesis[0], vocabulary);
-    const exactMatch = preferHomophoneToken(literalMatch, similarMatches, vocabulary);
+    const exactMatch = literalMatch
+        ? preferHomophoneToken(literalMatch, similarMatches, vocabulary)
+        : findDescribedHomophone(similarMatches);
     if (!exactMatch && !similarMatches.some((match) => match.isPlausible)) return null;
 
     const bestMatch = exactMatch ?? similarMatches[0];

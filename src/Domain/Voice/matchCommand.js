@@ -3,12 +3,12 @@ import { findNumberRun, parseNumber } from './Grammar/numberWords';
 import { isTableTalk } from './Grammar/tableTalk';
 import { matchExactName } from './Matching/findExactMatch';
 import { listPlainQueries } from './Matching/listQueries';
-import { getCertainty, rankTerms } from './Matching/rankTerms';
+import { getConfidence, rankTerms } from './Matching/rankTerms';
 import { poolNgrams } from './Search/ngrams';
 
 const SHORTLIST_SIZE = 4;
-const MIN_CERTAINTY = 0.64;
-const MIN_TABLE_TALK_CERTAINTY = 0.78;
+const MIN_CONFIDENCE = 0.64;
+const MIN_TABLE_TALK_CONFIDENCE = 0.78;
 const MIN_MARGIN = 0.02;
 
 /** Returns the `{ command, argument }` of the first Phrasing that is one. A longer or forced card name wins over it. */
@@ -31,11 +31,11 @@ function readCommand({ term, query, score }) {
 }
 
 /** Table talk counts only when it starts like the command: "roll be six" does, and "I rolled a six" does not. */
-function isCertain(rankedTerm, queriesByHypothesis) {
-    const heardText = queriesByHypothesis[0][0].phrase.text;
-    const certainty = getCertainty(rankedTerm, queriesByHypothesis.length);
-    if (!isTableTalk(heardText)) return certainty >= MIN_CERTAINTY;
-    return certainty >= MIN_TABLE_TALK_CERTAINTY && heardText.split(' ')[0] === rankedTerm.term.text.split(' ')[0];
+function isConfident(rankedTerm, queriesByHypothesis) {
+    const transcript = queriesByHypothesis[0][0].phrase.text;
+    const confidence = getConfidence(rankedTerm, queriesByHypothesis.length);
+    if (!isTableTalk(transcript)) return confidence >= MIN_CONFIDENCE;
+    return confidence >= MIN_TABLE_TALK_CONFIDENCE && transcript.split(' ')[0] === rankedTerm.term.text.split(' ')[0];
 }
 
 /** Returns the `{ command, argument, score }` that the utterance sounds like beyond doubt, or null. */
@@ -43,9 +43,9 @@ export function matchSimilarCommand({ phrasingsByHypothesis, encodePhrase }, { c
     const queriesByHypothesis = phrasingsByHypothesis.map((phrasings) => listPlainQueries(phrasings, encodePhrase));
     const ngramPool = poolNgrams(queriesByHypothesis.flat().map(({ phrase }) => phrase));
     const rankedTerms = rankTerms(commands.findSimilarTerms(ngramPool, SHORTLIST_SIZE), queriesByHypothesis);
-    if (rankedTerms.length === 0 || !isCertain(rankedTerms[0], queriesByHypothesis)) return null;
+    if (rankedTerms.length === 0 || !isConfident(rankedTerms[0], queriesByHypothesis)) return null;
 
     const [best, ...others] = rankedTerms.map(readCommand);
-    const rival = others.find(({ command, argument }) => command !== best.command || argument !== best.argument);
-    return rival && best.score - rival.score < MIN_MARGIN ? null : best;
+    const secondBest = others.find(({ command, argument }) => command !== best.command || argument !== best.argument);
+    return secondBest && best.score - secondBest.score < MIN_MARGIN ? null : best;
 }

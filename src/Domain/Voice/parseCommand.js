@@ -57,7 +57,7 @@ function findTokenMakerPhrasings(phrasings) {
  *
  * @param {string[]} hypotheses The recognizer's alternatives, best first.
  * @param {import('./vocabulary').Vocabulary} vocabulary
- * @param {string[]} [pickedTokenIds] The token that the player last picked for each name.
+ * @param {string[]} [pickedTokenIds] The token that the player last picked for each name, oldest pick first.
  * @returns {CardIntent | CommandIntent | Refusal}
  */
 export function parseCommand(hypotheses, vocabulary, pickedTokenIds = []) {

@@ -23,15 +23,29 @@ import { mapInSteps } from 'Utils/timeSlicing';
 const TOKENS_PER_STEP = 50;
 const STOP_WORDS = ['a', 'the', 'of', 'to', 'token'];
 
+// Abilities that players name like keywords, although Scryfall does not list them.
+const ABILITY_PATTERNS = { cantblock: /can't block\b/, unblockable: /can't be blocked\./ };
+
+function listKeywords({ keywords, text }) {
+    const abilities = Object.keys(ABILITY_PATTERNS).filter((ability) => ABILITY_PATTERNS[ability].test(text));
+    return keywords.map((keyword) => removeSpaces(normalizeSpeech(keyword))).concat(abilities);
+}
+
+/** An emblem also goes by a possessive, as in "Sorin's emblem". */
+function listTokenWords(name, typeLine, kinds) {
+    const words = `${name} ${normalizeSpeech(typeLine)}`.split(' ').filter((word) => !STOP_WORDS.includes(word));
+    return kinds.includes('emblem') ? [...words, `${words[0]}s`] : words;
+}
+
 function createSearchableToken({ id, face, kinds, makerCount, isCustom }) {
     const name = normalizeSpeech(face.name);
     return {
         id,
         name,
-        words: `${name} ${normalizeSpeech(face.typeLine)}`.split(' ').filter((word) => !STOP_WORDS.includes(word)),
+        words: listTokenWords(name, face.typeLine, kinds),
         stats: face.power === null ? null : `${face.power}/${face.toughness}`,
         colors: face.colors,
-        keywords: face.keywords.map((keyword) => removeSpaces(normalizeSpeech(keyword))),
+        keywords: listKeywords(face),
         makerCount,
         isCustom,
         isPermanent: !kinds.includes('other') && !kinds.includes('emblem'),

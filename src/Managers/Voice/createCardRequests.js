@@ -6,7 +6,7 @@ import { normalizeText } from 'Utils/text';
 
 /**
  * Prints what a CardIntent names, asks when it is doubtful, and remembers the player's picks. A request is a
- * CardIntent with its `heardText`. `onPrinted` receives a function that repeats the print for a new `heardText`.
+ * CardIntent with its `transcript`. `onPrinted` receives a function that repeats the print for a new `transcript`.
  */
 export function createCardRequests({
     userStorage,
@@ -55,7 +55,7 @@ export function createCardRequests({
     async function enqueueMadeTokens({ name, tokenIds }, request) {
         const tokens = await loadCards(tokenIds);
         if (tokens.length === 0) {
-            toasts.showRefusal('noTokens', { heardText: request.heardText, values: { name } });
+            toasts.showRefusal('noTokens', { transcript: request.transcript, values: { name } });
             return null;
         }
         const jobRequests = tokens.map((token) => createCardRequest(token, artworks.selectArtwork(token), 'whole'));
@@ -73,14 +73,14 @@ export function createCardRequests({
             label: i18n.t('voice.actions.correct'),
             onPress: () => correctPrint(card, request, print.requestId)
         };
-        toasts.showPrintToast({ ...print, heardText: request.heardText, actions: [correction] });
-        onPrinted((heardText) => handleRequest({ ...request, action: 'print', heardText }, card.id));
+        toasts.showPrintToast({ ...print, transcript: request.transcript, actions: [correction] });
+        onPrinted((transcript) => handleRequest({ ...request, action: 'print', transcript }, card.id));
     }
 
     /** Resolves with the picked Card, null for "None of these", or undefined when the picker is dismissed. */
-    async function pickCard({ candidateIds, heardText, quantity }, currentCardId) {
+    async function pickCard({ candidateIds, transcript, quantity }, currentCardId) {
         const candidates = await loadCards(candidateIds);
-        const card = await navigation.openOverlay('MatchPicker', { candidates, heardText, quantity, currentCardId });
+        const card = await navigation.openOverlay('MatchPicker', { candidates, transcript, quantity, currentCardId });
         if (card) rememberPick(card);
         return card;
     }
@@ -101,7 +101,7 @@ export function createCardRequests({
 
     async function handleRequest(request, cardId = request.candidateIds[0]) {
         const bestCard = await cards.loadCard(cardId);
-        if (!bestCard) return toasts.showRefusal('notFound', { heardText: request.heardText });
+        if (!bestCard) return toasts.showRefusal('notFound', { transcript: request.transcript });
         if (request.action === 'print') return printCard(bestCard, request);
 
         notices.speakFeedback(i18n.t('voice.picker.title'));

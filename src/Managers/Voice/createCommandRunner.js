@@ -18,7 +18,7 @@ const PAGE_NAME_BY_COMMAND = {
 };
 const REPEATABLE_COMMANDS = ['rollDie', 'flipCoin', 'printMomirCreature', 'pickFirstPlayer'];
 
-/** Carries out a CommandIntent with its `heardText`, and keeps the last request for "again". */
+/** Carries out a CommandIntent with its `transcript`, and keeps the last request for "again". */
 export function createCommandRunner({ notices, navigation, game, dice, momir, modes, toasts, refuseCardRequest }) {
     let repeatLastRequest = null;
 
@@ -26,19 +26,19 @@ export function createCommandRunner({ notices, navigation, game, dice, momir, mo
         repeatLastRequest = repeatRequest;
     }
 
-    function showSuccess({ command, argument, heardText }, values) {
+    function showSuccess({ command, argument, transcript }, values) {
         toasts.showToast({
             kind: 'success',
-            heardText,
+            transcript,
             title: i18n.t(`voice.commands.${command}`, { argument, ...values })
         });
     }
 
-    async function printMomirCreature({ argument: manaValue, heardText }) {
+    async function printMomirCreature({ argument: manaValue, transcript }) {
         const print = await momir.printMomirCreature(manaValue);
-        if (!print) return refuseCardRequest('noCreature', { heardText, values: { manaValue } });
+        if (!print) return refuseCardRequest('noCreature', { transcript, values: { manaValue } });
         const { name } = print.card.faces[0];
-        toasts.showPrintToast({ ...print, heardText, title: name });
+        toasts.showPrintToast({ ...print, transcript, title: name });
         return notices.speakFeedback(name);
     }
 
@@ -79,7 +79,7 @@ export function createCommandRunner({ notices, navigation, game, dice, momir, mo
         },
         repeatRequest(request) {
             return repeatLastRequest
-                ? repeatLastRequest(request.heardText)
+                ? repeatLastRequest(request.transcript)
                 : toasts.showRefusal('nothingToRepeat', request);
         }
     };
@@ -87,7 +87,7 @@ export function createCommandRunner({ notices, navigation, game, dice, momir, mo
     async function runCommand(request) {
         const { command } = request;
         if (REPEATABLE_COMMANDS.includes(command))
-            setRepeatAction((heardText) => runCommand({ ...request, heardText }));
+            setRepeatAction((transcript) => runCommand({ ...request, transcript }));
         if (command in PAGE_NAME_BY_COMMAND) navigation.openPage(PAGE_NAME_BY_COMMAND[command]);
         else await handlerByCommand[command](request);
     }

@@ -36,6 +36,7 @@ export function createListener({ adapters, store, getPhraseHints, onHypotheses, 
         return status === 'granted' && session.isHeld;
     }
 
+    /** Resolves with null for an interrupted silence, because the next session would record its spoken refusal. */
     async function recognizeHypotheses(session) {
         const hypotheses = await speechRecognizer.recognizeSpeech({
             phraseHints: getPhraseHints(),
@@ -46,7 +47,8 @@ export function createListener({ adapters, store, getPhraseHints, onHypotheses, 
         });
         // The next press interrupts a session that is still finishing, whose words must not be lost.
         const isInterrupted = currentSession !== session && hypotheses.length === 0;
-        return isInterrupted ? [session.partialText] : hypotheses;
+        if (!isInterrupted) return hypotheses;
+        return session.partialText === '' ? null : [session.partialText];
     }
 
     /** Resolves with the hypotheses, or null when the session has nothing to interpret. */

@@ -34,7 +34,7 @@ export function createProblemReporter({ adapters, toasts, openTypedCommand }) {
         }
     }
 
-    function listRemedies(errorCode) {
+    function listRecoveryActions(errorCode) {
         if (errorCode === 'modelMissing') return [createDownloadAction()];
         if (errorCode !== 'permissionDenied') return [];
         return [{ label: i18n.t('voice.actions.openSystemSettings'), onPress: () => permissions.openSystemSettings() }];
@@ -42,7 +42,7 @@ export function createProblemReporter({ adapters, toasts, openTypedCommand }) {
 
     function reportProblem(errorCode) {
         const name = PROBLEM_CODES.includes(errorCode) ? errorCode : 'failed';
-        showState('problem', name, [...listRemedies(errorCode), createTypeAction()]);
+        showState('problem', name, [...listRecoveryActions(errorCode), createTypeAction()]);
     }
 
     return { reportProblem, reportReady };

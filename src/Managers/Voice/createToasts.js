@@ -4,7 +4,7 @@ import { i18n } from 'Utils/i18n';
  * @typedef {object} Toast
  * @property {'print' | 'success' | 'refusal' | 'problem' | 'download'} kind
  * @property {string} title
- * @property {string} [heardText]
+ * @property {string} [transcript]
  * @property {string} [message]
  * @property {{ label: string, onPress: () => void }[]} actions
  * @property {string} [requestId] The print request whose progress is shown.
@@ -49,10 +49,10 @@ export function createToasts({ clock, store, notices, printQueue }) {
     }
 
     /** Shows and speaks why a request did nothing. */
-    function showRefusal(reason, { heardText, actions, values }) {
+    function showRefusal(reason, { transcript, actions, values }) {
         const title = i18n.t(`voice.refusals.${reason}.title`, values);
         const message = i18n.t(`voice.refusals.${reason}.message`, values);
-        showToast({ kind: reason === 'noCardData' ? 'download' : 'refusal', heardText, title, message, actions });
+        showToast({ kind: reason === 'noCardData' ? 'download' : 'refusal', transcript, title, message, actions });
         notices.speakFeedback(title);
     }
 

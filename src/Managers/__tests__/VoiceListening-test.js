@@ -102,6 +102,17 @@ describe('ending a press', () => {
         expect(getPlayerCount()).toBe(6);
     });
 
+    it('does not speak about a silence that the next press interrupts', async () => {
+        jest.spyOn(adapters.speechRecognizer, 'stopRecognition').mockImplementation(() => {});
+        const { completion } = await pressMicrophone();
+        managers.voice.stopListening();
+
+        await pressMicrophone('flip');
+        await completion;
+
+        expect(adapters.speechSynthesizer.spokenTexts).toEqual([]);
+    });
+
     it('dismisses the toast after a few seconds', async () => {
         await speakPhrase('six players');
 

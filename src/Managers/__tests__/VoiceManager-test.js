@@ -45,7 +45,7 @@ describe('card requests', () => {
         await submitText(app, 'three treasures');
 
         expect(getToast(app)).toMatchObject({
-            heardText: 'three treasures',
+            transcript: 'three treasures',
             title: '3 × Treasure',
             thumbnail: getJobs(app)[0].thumbnail
         });

@@ -1,5 +1,5 @@
-import { findNumberRun, parseNumber, replaceHomophone } from './numberWords';
-import { applyRules } from './spokenText';
+import { findNumberRun, isNumberWord, parseNumber, replaceHomophone } from './numberWords';
+import { listRequestWords } from './requestWords';
 
 /**
  * @typedef {object} Amount One interpretation of the numbers in a request.
@@ -9,21 +9,6 @@ import { applyRules } from './spokenText';
  */
 
 const MAX_STATS_DIGIT_COUNT = 4;
-const NUMBER = '(?:\\d+|zero|one|two|three|four|five|six|seven|eight|nine|ten)';
-const NUMBER_FORMAT_RULES = [
-    [/\btutus?\b/, 'two two'],
-    [/^(?:couple|pair)(?: of)? /, 'two '],
-    [/^half (?:a )?dozen /, 'six '],
-    [/\bhundred and /, 'hundred '],
-    [new RegExp(`\\b(${NUMBER}) (?:x|by|slash|over) (?=${NUMBER}\\b(?! ${NUMBER}\\b))`), '$1 '],
-    [new RegExp(`^(.+) (?:x|times) (${NUMBER})$`), '$2 $1'],
-    [/^x (\d+) /, '$1 '],
-    [/^(?!x )(\S+) (?:x(?! x )|more|copies of|copy of) /, '$1 ']
-];
-
-function listWords(text) {
-    return applyRules(text, NUMBER_FORMAT_RULES).split(' ');
-}
 
 /** Joined digits, such as "22" or "1010", are split only into a power and toughness in the Set `knownStats`. */
 function splitStats(digits, knownStats) {
@@ -42,7 +27,7 @@ function parseStats(numberWords, knownStats) {
 
 /** Recognizers write "three two two" as "322" or "32/2". A round hundred is a quantity, never 0/0. */
 function parseJoinedQuantityAndStats(numberWords, knownStats) {
-    const [, quantity, digits] = /^([2-9]|10)(?!00)(\d\d)$/.exec(numberWords.join('')) ?? [];
+    const [, quantity, digits] = /^([1-9]\d?)(?!00)(\d\d)$/.exec(numberWords.join('')) ?? [];
     const stats = digits && splitStats(digits, knownStats);
     return stats ? [{ quantity: Number(quantity), stats }] : [];
 }
@@ -73,7 +58,7 @@ function addInnerStats(amount, knownStats) {
  * @returns {Amount[]}
  */
 export function listAmounts({ text, hasPluralSuffix }, knownStats) {
-    const words = listWords(text);
+    const words = listRequestWords(text);
     const numberWords = words.map(replaceHomophone);
     const run = findNumberRun(numberWords);
     if (run?.start !== 0) return [addInnerStats({ quantity: null, stats: null, words }, knownStats)];
@@ -88,7 +73,15 @@ export function listAmounts({ text, hasPluralSuffix }, knownStats) {
 
 /** Returns the Amount of a request whose name also starts with a number, as in "two Three Visits", or null. */
 export function findAmountBeforeNumber({ text }) {
-    const [firstWord, ...words] = listWords(text);
+    const [firstWord, ...words] = listRequestWords(text);
     const quantity = parseNumber([firstWord]);
     return quantity !== null && findNumberRun(words)?.start === 0 ? { quantity, stats: null, words } : null;
+}
+
+/** Returns the Amount of a request that ends with its quantity, as in "treasure 3", or null. */
+export function findTrailingAmount({ text }) {
+    const words = listRequestWords(text);
+    const start = words.findIndex(isNumberWord);
+    const quantity = start > 0 ? parseNumber(words.slice(start)) : null;
+    return quantity === null ? null : { quantity, stats: null, words: words.slice(0, start) };
 }

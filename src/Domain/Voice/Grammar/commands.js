@@ -13,19 +13,28 @@ const COMMAND_DEFINITIONS = [
     {
         command: 'setPlayerCount',
         phrases: ['# players'],
-        synonyms: ['# player', '# player game', 'players #', 'players to #', 'player count #', '# seats'],
+        synonyms: [
+            '# player',
+            '# player game',
+            'players #',
+            'players to #',
+            'player count #',
+            'player count to #',
+            '# seats',
+            '# people'
+        ],
         values: PLAYER_COUNTS
     },
     {
         command: 'rollDie',
         phrases: ['roll a d #', 'roll d #'],
-        synonyms: ['d #', 'roll #', 'roll d # die', '# sided die', 'roll # sided die', 'roll # sided'],
+        synonyms: ['d #', 'roll #', 'roll d # die', 'throw d #', '# sided die', 'roll # sided die', 'roll # sided'],
         values: DIE_SIDE_COUNTS
     },
     {
         command: 'printMomirCreature',
         phrases: ['momir #'],
-        synonyms: ['momir for #', 'momir vig #', 'momir x #'],
+        synonyms: ['momir for #', 'momir vig #', 'momir x #', 'momir x equals #'],
         values: MOMIR_MANA_VALUES
     },
     {
@@ -39,9 +48,9 @@ const COMMAND_DEFINITIONS = [
         synonyms: ['call mister vig', 'momir', 'payphone', 'momir payphone']
     },
     { command: 'openCopyCamera', phrases: ['copy camera'], synonyms: ['camera'] },
-    { command: 'openTokenIndex', phrases: ['token index'], synonyms: ['tokens index'] },
-    { command: 'openCardIndex', phrases: ['card index'], synonyms: ['cards index'] },
-    { command: 'openFavorites', phrases: ['favorites'], synonyms: ['favourites'] },
+    { command: 'openTokenIndex', phrases: ['token index'], synonyms: ['tokens index', 'token list', 'browse tokens'] },
+    { command: 'openCardIndex', phrases: ['card index'], synonyms: ['cards index', 'card list', 'browse cards'] },
+    { command: 'openFavorites', phrases: ['favorites'], synonyms: ['favourites', 'favorite'] },
     { command: 'openGameModes', phrases: ['game modes'], synonyms: ['game mode'] },
     { command: 'openArchenemy', phrases: ['archenemy'] },
     { command: 'openTreachery', phrases: ['treachery'] },
@@ -49,44 +58,57 @@ const COMMAND_DEFINITIONS = [
     { command: 'openChaosDraft', phrases: ['chaos draft'] },
     { command: 'openSettings', phrases: ['settings'], synonyms: ['setting'] },
     { command: 'openQueue', phrases: ['print queue'], synonyms: ['queue'] },
-    { command: 'openGuide', phrases: [], synonyms: ['guide'] },
+    { command: 'openGuide', phrases: ['guide'], synonyms: ['help'] },
     { command: 'openDice', phrases: [], synonyms: ['roll a die'] },
     { command: 'drawScheme', phrases: [], synonyms: ['draw a scheme', 'next scheme'] },
     { command: 'changePlane', phrases: [], synonyms: ['planeswalk', 'plains walk', 'next plane'] },
     { command: 'rollPlanarDie', phrases: [], synonyms: ['roll the planar die', 'roll the planer die', 'planar die'] },
-    { command: 'openNewGame', phrases: ['new game'] },
+    { command: 'openNewGame', phrases: ['new game'], synonyms: ['restart the game', 'reset the game'] },
     {
         command: 'pickFirstPlayer',
         phrases: ['who goes first'],
-        synonyms: ['whos first', 'whos going first', 'who starts']
+        synonyms: [
+            'whos first',
+            'whos going first',
+            'who starts',
+            'who plays first',
+            'pick the first player',
+            'random player'
+        ]
     },
     {
         command: 'repeatRequest',
-        phrases: [],
+        phrases: ['again'],
         synonyms: [
-            'again',
+            'repeat',
+            'repeat that',
+            'once more',
             'same again',
             'do it again',
+            'do that again',
             'one more time',
             'print again',
             'print it again',
             'print that again'
         ]
     },
-    { command: 'undoEvent', phrases: [], synonyms: ['undo', 'undo that'] },
-    { command: 'redoEvent', phrases: [], synonyms: ['redo', 'redo that'] }
+    { command: 'undoEvent', phrases: ['undo'], synonyms: ['undo that', 'undo it', 'undo last'] },
+    { command: 'redoEvent', phrases: ['redo'], synonyms: ['redo that', 'redo it'] }
 ];
 
-const LEAD_IN_PATTERN =
-    /^(?:open(?: up)?|show(?: me)?|see|(?:go|switch|change|set(?: it)?) to|set(?: up)?|start|play|we (?:have|are)|there are|were|it|my) (?:my )?/;
+const LEADING_VERB_PATTERN =
+    /^(?:open(?: up)?|show(?: me)?|see|(?:go|switch|change|set(?: it)?) to|set(?: up)?|change|start|play|we (?:have|are)|there are|were|it|my) (?:my )?/;
 const SPELLING_RULES = [
     [/\b(?:ad|dee|(?:1|one) d)\b/, 'd'],
     // Several dice form one run of numbers, which is not a valid argument.
     [/\b(\d+|two|three) d /, 'd $1 '],
     [/\brole\b/, 'roll'],
+    // "A d" sounds like "eighty", and "d" like other letters.
+    [/\broll (?:80 ?|(?:eighty|at|(?:an? )?[bet]) )(?=[1-9a-z])/, 'roll d '],
     [/ dice\b/, ' die'],
     [/\b(?:q|cue|que)$/, 'queue'],
     [/\bundue\b/, 'undo'],
+    [/\bknew\b/, 'new'],
     [/\b(?:an?|the) /g, '']
 ];
 
@@ -128,7 +150,7 @@ function findCommand(text) {
 
 /** Returns the `{ command, argument }` that `normalizedText` states, or null. `argument` may be out of range. */
 export function findExactCommand(normalizedText) {
-    return findCommand(normalizedText) ?? findCommand(normalizedText.replace(LEAD_IN_PATTERN, ''));
+    return findCommand(normalizedText) ?? findCommand(normalizedText.replace(LEADING_VERB_PATTERN, ''));
 }
 
 export function isArgumentInRange({ command, argument }) {

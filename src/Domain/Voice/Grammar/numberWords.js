@@ -25,9 +25,18 @@ const NUMBER_WORD_BY_HOMOPHONE = new Map(
         to: 'two',
         too: 'two',
         free: 'three',
+        tree: 'three',
         for: 'four',
         fore: 'four',
-        ate: 'eight'
+        sex: 'six',
+        ate: 'eight',
+        // Recognizers can write a number after a name as a Roman numeral.
+        ii: 'two',
+        iii: 'three',
+        iv: 'four',
+        vi: 'six',
+        vii: 'seven',
+        viii: 'eight'
     })
 );
 

@@ -11,7 +11,7 @@
 const HESITATIONS = 'u+[hm]+|e+r+m*|a+h+|h?m{2,}|hm';
 const LEADING_FILLERS = [
     HESITATIONS,
-    'oh|okay|alright|all right|so|well|hey|hi|yeah|yes|yo|now|then|and|also|just|like|actually|please|spellslip',
+    'oh|oops|okay|alright|all right|so|well|hey|hi|yeah|yes|yo|now|then|and|also|just|like|actually|please|spellslip',
     '(?:can|could|may) (?:i|we)(?: please)?(?: get| have)?|(?:can|could|would|will) you',
     '(?:i|we) (?:need|want|would like)|id like|to(?= (?:print|make|create|get|roll|flip|play|start|open|see|undo|redo)\\b)|(?:ill|i will) (?:take|have|need)',
     '(?:i|ill|i will|im going to|im gonna) (?:get|make|create)|im (?:making|creating)',

@@ -1,6 +1,6 @@
 import { singular as getSingular } from 'pluralize';
 
-import { findAmountBeforeNumber, listAmounts } from './amounts';
+import { findAmountBeforeNumber, findTrailingAmount, listAmounts } from './amounts';
 
 /**
  * @typedef {object} Reading One interpretation of a Phrasing as a request for a card.
@@ -10,7 +10,7 @@ import { findAmountBeforeNumber, listAmounts } from './amounts';
  * @property {string | null} stats
  * @property {string[] | null} colors Empty for "colorless".
  * @property {string[]} keywords In lowercase, without spaces.
- * @property {boolean} [isDescription] Words were taken as attributes, so only a token can match.
+ * @property {boolean} [isTokenOnly] Only a token can match, as when words were taken as attributes.
  */
 
 export const VARIABLE_STATS = '*/*';
@@ -24,12 +24,17 @@ const KEYWORD_BY_SLANG = new Map(
         flier: 'flying',
         fly: 'flying',
         trampler: 'trample',
+        trampling: 'trample',
+        vigilant: 'vigilance',
+        menacing: 'menace',
         hasty: 'haste',
         lifelinker: 'lifelink',
-        deathtoucher: 'deathtouch'
+        lifelinking: 'lifelink',
+        deathtoucher: 'deathtouch',
+        deathtouching: 'deathtouch'
     })
 );
-const CONNECTING_WORDS = ['with', 'and', 'that', 'which', 'has', 'have', 'a'];
+const CONNECTING_WORDS = ['with', 'w', 'and', 'that', 'which', 'has', 'have', 'a', 'named'];
 const GENERIC_NOUNS = ['creature', 'creatures', 'token', 'tokens'];
 
 function findKeyword(word, knownKeywords) {
@@ -38,7 +43,7 @@ function findKeyword(word, knownKeywords) {
 
 /** Moves colors, keywords and "X/X" out of `reading.words`. Recognizers split keywords, as in "life link". */
 function extractAttributes(reading, knownKeywords) {
-    const attributes = { words: [], colors: null, keywords: [], isDescription: true };
+    const attributes = { words: [], colors: null, keywords: [], isTokenOnly: true };
     for (let index = 0; index < reading.words.length; index++) {
         const word = reading.words[index];
         const wordPair = reading.words.slice(index, index + 2).join('');
@@ -77,15 +82,20 @@ export function listReadings(phrasing, { knownStats, knownKeywords }) {
 
 /** Returns the Readings that are worth trying as exact names, which include an unlikely division of the numbers. */
 export function listExactReadings(phrasing, vocabulary) {
-    const amount = findAmountBeforeNumber(phrasing);
-    return [...listReadings(phrasing, vocabulary), ...(amount ? [{ ...readAsName(phrasing), ...amount }] : [])];
+    const readings = listReadings(phrasing, vocabulary);
+    const leadingAmount = findAmountBeforeNumber(phrasing);
+    const trailingAmount = findTrailingAmount(phrasing);
+    if (leadingAmount) readings.push({ ...readAsName(phrasing), ...leadingAmount });
+    // Many cards are named by a verb, so "shock two" must not ask for two copies.
+    if (trailingAmount) readings.push({ ...readAsName(phrasing), ...trailingAmount, isTokenOnly: true });
+    return readings;
 }
 
 export function isVerbatimName({ phrasing, words }) {
     return phrasing.isVerbatim && words.join(' ') === phrasing.text;
 }
 
-export function hasAttributes({ stats, colors, keywords }) {
+function hasAttributes({ stats, colors, keywords }) {
     return stats !== null || colors !== null || keywords.length > 0;
 }
 

@@ -12,6 +12,6 @@ export function satisfiesAttributes(token, { stats, colors, keywords }) {
 
 /** Returns the `entries` of a Term that have the stats, colors and keywords of `reading`. Only tokens have any. */
 export function filterEntries(entries, reading, { tokenById }) {
-    if (!reading.isDescription && reading.stats === null) return entries;
+    if (!reading.isTokenOnly && reading.stats === null) return entries;
     return entries.filter(({ id }) => tokenById.has(id) && satisfiesAttributes(tokenById.get(id), reading));
 }

@@ -11,7 +11,11 @@ function findNamedEntries(reading, vocabulary) {
     const entries = [vocabulary.catalogNames, vocabulary.customNames].flatMap(
         (index) => index.findExactTerm(key)?.entries ?? []
     );
-    return filterEntries(entries, reading, vocabulary);
+    return filterEntries(
+        entries.filter((entry) => !entry.isNickname),
+        reading,
+        vocabulary
+    );
 }
 
 /** A description needs two facts, since "eleven", "flying" and "artifact" alone are table talk. */
@@ -19,14 +23,18 @@ function isSpecific({ words, stats, colors, keywords }) {
     return words.length + keywords.length + (stats === null ? 0 : 1) + (colors === null ? 0 : 1) >= 2;
 }
 
-/** Finds tokens by part of their name or type line, as in "2/2 army" and "elspeth emblem". */
+/**
+ * Finds tokens by part of their name or type line, as in "2/2 army" and "elspeth emblem". A partial name counts as an
+ * alias, so that "artifact golem" ranks Golem above Phyrexian Golem.
+ */
 function findDescribedEntries(reading, { tokenById, tokenWords }) {
     if (!reading.words.every((word) => tokenWords.has(word))) return [];
+    const isPartlyNamed = (name) => name.split(' ').some((word) => !reading.words.includes(word));
     return [...tokenById.values()]
         .filter(
             (token) => reading.words.every((word) => token.words.includes(word)) && satisfiesAttributes(token, reading)
         )
-        .map(({ id }) => ({ id, isToken: true, isAlias: false, isSuggestionOnly: false }));
+        .map(({ id, name }) => ({ id, isToken: true, isAlias: isPartlyNamed(name) }));
 }
 
 /** Returns one Reading for each form of the name. `isGrammatical` tells whether its number agrees with the quantity. */

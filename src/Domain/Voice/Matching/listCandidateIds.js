@@ -4,12 +4,14 @@ const MAX_CANDIDATE_COUNT = 5;
 function getRankKeys(entry, { phrasing, colors }, { tokenById }, pickedTokenIds) {
     const token = tokenById.get(entry.id);
     return [
+        !entry.isNickname,
+        !entry.isLastWord,
         !entry.isSuggestionOnly,
         entry.isToken ? phrasing.isTokenPreferred : phrasing.isCardPreferred,
         !entry.isAlias,
         entry.isToken,
         colors !== null && token?.colors.length === colors.length,
-        pickedTokenIds.includes(entry.id),
+        pickedTokenIds.indexOf(entry.id),
         token?.makerCount ?? 0
     ];
 }

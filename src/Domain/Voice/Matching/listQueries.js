@@ -1,4 +1,4 @@
-import { hasAttributes, listNameForms, listReadings, readAsName } from '../Grammar/readings';
+import { listNameForms, listReadings, readAsName } from '../Grammar/readings';
 import { createComparer } from '../Search/similarity';
 import { formatDescription } from '../vocabulary';
 
@@ -30,7 +30,7 @@ function getQueryText({ words, quantity, stats, keywords }) {
 function listHypothesisQueries(phrasings, vocabulary, encodePhrase) {
     const queries = listPlainQueries(phrasings, encodePhrase);
     for (const reading of listReadings(phrasings[phrasings.length - 1], vocabulary).slice(0, 2)) {
-        if (reading.quantity === null && !hasAttributes(reading)) continue;
+        if (reading.words.join(' ') === reading.phrasing.text) continue;
         const phrase = encodePhrase(getQueryText(reading));
         const isNew = phrase.key !== '' && queries.every((query) => query.phrase.key !== phrase.key);
         if (isNew) queries.push(createQuery(reading, phrase, reading.stats === null ? OMISSION_PENALTY : 0));

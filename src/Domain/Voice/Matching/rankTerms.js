@@ -9,23 +9,31 @@
  * @typedef {object} RankedTerm
  * @property {import('../Search/openPhraseIndex').Term} term
  * @property {Query} query The query that is most similar to `term`.
- * @property {number} score The similarity over all hypotheses, less a charge for an unpopular term. At most 1.
+ * @property {number} score The similarity over all hypotheses, less a penalty for an unpopular term. At most 1.
  */
 
-const FINALIST_COUNT = 12;
+const RESCORED_TERM_COUNT = 12;
 const LEADING_HYPOTHESIS_COUNT = 3;
 const BEST_HYPOTHESIS_WEIGHT = 0.3;
-const RARITY_WEIGHT = 0.18;
+const POPULARITY_WEIGHT = 0.18;
 const ALIAS_PENALTY = 0.06;
 const TYPICAL_PHONEME_COUNT = 10;
 const MAX_EVIDENCE_PHONEME_COUNT = 20;
-const LENGTH_CERTAINTY_WEIGHT = 0.14;
+const LENGTH_CONFIDENCE_WEIGHT = 0.14;
 const SINGLE_HYPOTHESIS_PENALTY = 0.11;
 const MIN_PREFIX_LENGTH = 3;
 const PREFIX_BASE_SIMILARITY = 0.75;
 
-export function isPrefixMatch({ phrase, canBePrefix }, term) {
-    return canBePrefix && phrase.key.length >= MIN_PREFIX_LENGTH && term.key.startsWith(phrase.key);
+/** "Sapling token" is a misheard Saproling, and not the start of the card Sapling Nursery. */
+export function isPrefixMatch({ phrase, canBePrefix, reading }, term) {
+    if (!canBePrefix || phrase.key.length < MIN_PREFIX_LENGTH || !term.key.startsWith(phrase.key)) return false;
+    const { isLastWord, isToken } = term.entries[0];
+    return !isLastWord && (isToken || !reading.phrasing.isTokenPreferred);
+}
+
+function getPriorPenalty({ popularity, entries }) {
+    const { isAlias, isNickname } = entries[0];
+    return POPULARITY_WEIGHT * (1 - popularity) + (isAlias || isNickname ? ALIAS_PENALTY : 0);
 }
 
 /** A difference in similarity means more in a long utterance than in a short one. Returns 1 for a typical length. */
@@ -61,13 +69,16 @@ function scoreTerm(term, queriesByHypothesis, getSimilarity, evidenceWeight) {
         similaritySum += hypothesisSimilarity;
     }
     const meanSimilarity = similaritySum / queriesByHypothesis.length;
-    const rarity = RARITY_WEIGHT * (1 - term.popularity) + (term.entries[0].isAlias ? ALIAS_PENALTY : 0);
-    const score = meanSimilarity + BEST_HYPOTHESIS_WEIGHT * (bestSimilarity - meanSimilarity) - rarity / evidenceWeight;
+    const score =
+        meanSimilarity +
+        BEST_HYPOTHESIS_WEIGHT * (bestSimilarity - meanSimilarity) -
+        getPriorPenalty(term) / evidenceWeight;
     return { term, query: bestQuery, score };
 }
 
 /**
- * Returns the best of `terms`, highest score first. The sound of the leading hypotheses chooses the finalists.
+ * Returns the best of `terms`, highest score first. Only the terms that sound most like the leading hypotheses
+ * are scored in full.
  *
  * @param {Query[][]} queriesByHypothesis At least one Query for each hypothesis, best hypothesis first.
  * @returns {RankedTerm[]}
@@ -79,7 +90,7 @@ export function rankTerms(terms, queriesByHypothesis) {
     return terms
         .map((term) => scoreTerm(term, leadingQueries, getSoundSimilarity, evidenceWeight))
         .sort(compareScores)
-        .slice(0, FINALIST_COUNT)
+        .slice(0, RESCORED_TERM_COUNT)
         .map(({ term }) => scoreTerm(term, queriesByHypothesis, getFullSimilarity, evidenceWeight))
         .sort(compareScores);
 }
@@ -88,10 +99,10 @@ export function rankTerms(terms, queriesByHypothesis) {
  * Returns the score of a RankedTerm on a scale that one threshold fits. Short words resemble many names by chance
  * unless they sound identical, and a single hypothesis has no weaker alternatives to lower its mean.
  */
-export function getCertainty({ score, query, term }, hypothesisCount) {
+export function getConfidence({ score, query, term }, hypothesisCount) {
     const { phonemes } = query.phrase;
     const phonemeCount =
         phonemes === term.phonemes ? TYPICAL_PHONEME_COUNT : Math.min(phonemes.length, MAX_EVIDENCE_PHONEME_COUNT);
-    const lengthBonus = LENGTH_CERTAINTY_WEIGHT * Math.log(phonemeCount / TYPICAL_PHONEME_COUNT);
+    const lengthBonus = LENGTH_CONFIDENCE_WEIGHT * Math.log(phonemeCount / TYPICAL_PHONEME_COUNT);
     return score + query.penalty + lengthBonus - (hypothesisCount === 1 ? SINGLE_HYPOTHESIS_PENALTY : 0);
 }

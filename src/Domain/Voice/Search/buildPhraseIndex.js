@@ -5,7 +5,7 @@ import { getNgrams } from './ngrams';
 /** @typedef {{ id: string | number, name: string, popularity: number, flags?: number }} IndexRow */
 
 /** Among rows with one key, a lower sum of flags ranks first. */
-export const ROW_FLAGS = { alias: 1, card: 2, suggestionOnly: 4 };
+export const ROW_FLAGS = { alias: 1, card: 2, suggestionOnly: 4, firstName: 8, lastWord: 16 };
 export const MAX_POPULARITY = 100;
 
 const ROWS_PER_STEP = 20;

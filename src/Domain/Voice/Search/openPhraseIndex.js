@@ -2,9 +2,17 @@ import { removeSpaces } from '../Grammar/spokenText';
 import { MAX_POPULARITY, ROW_FLAGS } from './buildPhraseIndex';
 
 /**
+ * @typedef {object} Entry A card or token that a Term names.
+ * @property {string} id
+ * @property {boolean} isToken
+ * @property {boolean} isAlias
+ * @property {boolean} isNickname The term is only the entry's first name or last word.
+ * @property {boolean} isLastWord
+ * @property {boolean} isSuggestionOnly
+ *
  * @typedef {object} TermFields
  * @property {number} popularity From 0 to 1.
- * @property {{ id: string, isToken: boolean, isAlias: boolean, isSuggestionOnly: boolean }[]} entries Best first.
+ * @property {Entry[]} entries Best first.
  *
  * @typedef {import('./phrase').Phrase & TermFields} Term A spoken name and everything that it names.
  */
@@ -19,13 +27,13 @@ function createRanking(limit) {
     const scores = [];
 
     function addRow(rowIndex, score) {
-        let position = Math.min(scores.length, limit - 1);
-        for (; position > 0 && scores[position - 1] < score; position--) {
-            scores[position] = scores[position - 1];
-            rowIndexes[position] = rowIndexes[position - 1];
+        let index = Math.min(scores.length, limit - 1);
+        for (; index > 0 && scores[index - 1] < score; index--) {
+            scores[index] = scores[index - 1];
+            rowIndexes[index] = rowIndexes[index - 1];
         }
-        scores[position] = score;
-        rowIndexes[position] = rowIndex;
+        scores[index] = score;
+        rowIndexes[index] = rowIndex;
         return scores.length < limit ? -1 : scores[limit - 1];
     }
 
@@ -53,6 +61,10 @@ export function openPhraseIndex({ ids, texts, phonemes, popularities, flags, ngr
         return removeSpaces(texts[rowIndex]);
     }
 
+    function isLastWord(rowIndex) {
+        return (flags[rowIndex] & ROW_FLAGS.lastWord) !== 0;
+    }
+
     function getGaps(ngram) {
         if (!gapsByNgram.has(ngram)) {
             gapsByNgram.set(ngram, JSON.parse(postingListByNgram.get(ngram) ?? '[]'));
@@ -69,6 +81,8 @@ export function openPhraseIndex({ ids, texts, phonemes, popularities, flags, ngr
                 id: ids[rowIndex],
                 isToken: (flags[rowIndex] & ROW_FLAGS.card) === 0,
                 isAlias: (flags[rowIndex] & ROW_FLAGS.alias) !== 0,
+                isNickname: (flags[rowIndex] & (ROW_FLAGS.firstName + ROW_FLAGS.lastWord)) !== 0,
+                isLastWord: isLastWord(rowIndex),
                 isSuggestionOnly: (flags[rowIndex] & ROW_FLAGS.suggestionOnly) !== 0
             });
             rowIndex++;
@@ -99,13 +113,13 @@ export function openPhraseIndex({ ids, texts, phonemes, popularities, flags, ngr
         return rowIndex < rowCount && getKey(rowIndex) === key ? readTerm(rowIndex) : null;
     }
 
-    /** Returns the `limit` most popular terms whose key starts with `prefix`. */
+    /** Returns the `limit` most popular terms whose key starts with `prefix`, without last words. */
     function findTermsByPrefix(prefix, limit) {
         const ranking = createRanking(limit);
         const endRowIndex = findLowerBound(`${prefix}\uffff`);
         let minScore = -1;
         for (let rowIndex = findLowerBound(prefix); rowIndex < endRowIndex; rowIndex++) {
-            if (ngramCounts[rowIndex] > 0 && popularities[rowIndex] > minScore) {
+            if (ngramCounts[rowIndex] > 0 && popularities[rowIndex] > minScore && !isLastWord(rowIndex)) {
                 minScore = ranking.addRow(rowIndex, popularities[rowIndex]);
             }
         }

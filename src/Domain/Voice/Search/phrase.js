@@ -8,19 +8,24 @@ import { transcribeWord } from './phonemes';
  * @property {string} phonemes
  */
 
+const REPEATED_PHONEME_PATTERN = /(.)\1+/g;
+
 /** Returns a function from normalized text to its Phrase. The function caches the phonemes of each word. */
 export function createPhraseEncoder() {
     const phonemesByWord = new Map();
 
     function getPhonemes(word) {
-        if (!phonemesByWord.has(word)) phonemesByWord.set(word, transcribeWord(word));
-        return phonemesByWord.get(word);
+        const cachedPhonemes = phonemesByWord.get(word);
+        if (cachedPhonemes !== undefined) return cachedPhonemes;
+        const phonemes = transcribeWord(word);
+        phonemesByWord.set(word, phonemes);
+        return phonemes;
     }
 
     return function encodePhrase(normalizedText) {
         const text = spellDigits(normalizedText);
         const words = text.split(' ');
         const phonemes = words.map(getPhonemes).join('');
-        return { text, key: words.join(''), phonemes: phonemes.replace(/(.)\1+/g, '$1') };
+        return { text, key: words.join(''), phonemes: phonemes.replace(REPEATED_PHONEME_PATTERN, '$1') };
     };
 }

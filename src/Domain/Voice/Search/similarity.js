@@ -5,6 +5,7 @@ import { VOWELS } from './phonemes';
 const ASCII_SIZE = 128;
 const FULL_COST = 10;
 const SOUND_WEIGHT = 0.88;
+const TRANSPOSITION_SIMILARITY = 0.92;
 
 // The cost of replacing a phoneme with another of its group. A later row overrides an earlier one.
 const SUBSTITUTION_GROUPS = [
@@ -77,6 +78,13 @@ function toSimilarity(distance, first, second) {
     return 1 - (2 * distance) / Math.max(1, first.length + second.length);
 }
 
+/** Returns whether swapping two adjacent letters turns `first` into `second`, as in a typed "golbin". */
+function isTransposition(first, second) {
+    let index = 0;
+    while (index < first.length && first[index] === second[index]) index++;
+    return second.slice(index) === first.charAt(index + 1) + first.charAt(index) + first.slice(index + 2);
+}
+
 /** Prepares `phrase` for comparison with many Phrases. A similarity is 1 for an equal one, and about 0.4 by chance. */
 export function createComparer({ key, phonemes }) {
     const codes = getCodes(phonemes);
@@ -87,7 +95,9 @@ export function createComparer({ key, phonemes }) {
     }
 
     function compareSoundAndSpelling(other) {
-        const spellingSimilarity = toSimilarity(getEditDistance(key, other.key), key, other.key);
+        const editDistance = getEditDistance(key, other.key);
+        if (editDistance === 2 && isTransposition(key, other.key)) return TRANSPOSITION_SIMILARITY;
+        const spellingSimilarity = toSimilarity(editDistance, key, other.key);
         return SOUND_WEIGHT * compareSound(other) + (1 - SOUND_WEIGHT) * spellingSimilarity;
     }
 

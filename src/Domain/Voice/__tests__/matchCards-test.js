@@ -23,6 +23,7 @@ describe('names', () => {
         ['the 10th doctor', 'The Tenth Doctor'],
         ['life & death', 'Life // Death'],
         ['death', 'Life // Death'],
+        ['1,000 year storm', 'Thousand-Year Storm'],
         ['make mischief', 'Make Mischief']
     ])('reads "%s" as the exact name %s', (text, id) => expectPrint(text, id));
 
@@ -30,6 +31,8 @@ describe('names', () => {
         ['treas', 'Treasure'],
         ['tresure', 'Treasure'],
         ['goblen', '1/1 Goblin'],
+        ['golbin', '1/1 Goblin'],
+        ['swords 2 plowshares', 'Swords to Plowshares'],
         ['soul ring', 'Sol Ring'],
         ['fairy', '1/1 Faerie'],
         ['shiv and dragon', 'Shivan Dragon']
@@ -45,6 +48,10 @@ describe('names', () => {
 
     it('ranks a prefix above a typo for a single hypothesis', () => {
         expect(parseUtterance('gobblin').candidateIds.slice(0, 2)).toEqual(['Gobbling Ooze', '1/1 Goblin']);
+    });
+
+    it('ranks a similar token above the prefix of a card when "token" follows', () => {
+        expect(getBestMatch('sapling token').id).toBe('1/1 Saproling');
     });
 
     it('only suggests when several names start with the text', () => {
@@ -77,6 +84,10 @@ describe('names', () => {
         expect(getBestMatch('goblin', ['2/1 Goblin']).id).toBe('2/1 Goblin');
     });
 
+    it('resolves a description to the more recent of two picks', () => {
+        expect(getBestMatch('red goblin', ['1/1 Goblin', '2/1 Goblin']).id).toBe('2/1 Goblin');
+    });
+
     it('lets stats override the last pick', () => {
         expect(getBestMatch('1/1 goblin', ['2/1 Goblin']).id).toBe('1/1 Goblin');
     });
@@ -86,11 +97,46 @@ describe('names', () => {
     );
 });
 
+describe('nicknames', () => {
+    it.each([
+        ['krenko', 'Krenko, Mob Boss'],
+        ['cranko', 'Krenko, Mob Boss'],
+        ['chatter fang', 'Chatterfang, Squirrel General'],
+        ['greaves', 'Lightning Greaves']
+    ])('answers the bare nickname "%s" by suggesting %s', (text, id) => {
+        expect(getBestMatch(text)).toMatchObject({ action: 'suggest', id });
+    });
+
+    it.each([
+        ['print chatterfang', 'Chatterfang, Squirrel General', 1],
+        ['tokens for chatterfang', 'Chatterfang, Squirrel General', 1],
+        ['scion token', '1/1 Eldrazi Scion', 1],
+        ['three scions', '1/1 Eldrazi Scion', 3]
+    ])('prints the explicit request "%s" as %s', (text, id, quantity) => expectPrint(text, id, quantity));
+
+    it('only suggests a first name that two cards share', () => {
+        expect(parseUtterance('print krenko').action).toBe('suggest');
+    });
+
+    it('ranks a prefix above the last word of a card', () => {
+        expect(parseUtterance('bolt').candidateIds.slice(0, 2)).toEqual(['Bolt Bend', 'Lightning Bolt']);
+    });
+
+    it('only suggests the last word of a card', () => {
+        expect(parseUtterance('print bolt').action).toBe('suggest');
+    });
+});
+
 describe('quantities', () => {
     it.each([
         ['five treasures', 5, 'Treasure'],
         ['5 treasure tokens', 5, 'Treasure'],
         ['treasure x5', 5, 'Treasure'],
+        ['treasure ×5', 5, 'Treasure'],
+        ['treasure 5', 5, 'Treasure'],
+        ['5:00 treasures', 5, 'Treasure'],
+        ['create five tapped treasure tokens', 5, 'Treasure'],
+        ['122/2 zombies', 12, '2/2 Zombie'],
         ['five tresures', 5, 'Treasure'],
         ['a dozen treasures', 12, 'Treasure'],
         ['one hundred treasures', 100, 'Treasure'],
@@ -102,6 +148,10 @@ describe('quantities', () => {
         ['two wraths of god', 2, 'Wrath of God'],
         ['two copies of three visits', 2, 'Three Visits']
     ])('reads "%s" as %d of %s', (text, quantity, id) => expectPrint(text, id, quantity));
+
+    it('does not read a number after a card as a quantity', () => {
+        expect(getBestMatch('sol ring two').quantity).not.toBe(2);
+    });
 
     it.each([
         ['3 visits', 'Three Visits'],
@@ -142,6 +192,14 @@ describe('descriptions', () => {
         ['0/0 army', '0/0 Orc Army'],
         ['elspeth emblem', 'Elspeth, Sun’s Champion Emblem'],
         ['X/X ooze', '*/* Ooze'],
+        ['*/* ooze', '*/* Ooze'],
+        ['Elspeth’s emblem', 'Elspeth, Sun’s Champion Emblem'],
+        ['emblem for elspeth', 'Elspeth, Sun’s Champion Emblem'],
+        ['rat that can’t block', '2/1 Rat'],
+        ['goblin tapped and attacking', '1/1 Goblin'],
+        ['lifelinking vampire', '1/1 Vampire'],
+        ['night with vigilance', '2/2 Knight'],
+        ['artifact golem', 'Golem'],
         ['66 worm', '6/6 Wurm'],
         ['2/2 white night with vigilance', '2/2 Knight']
     ])('finds "%s" as %s', (text, id) => expectPrint(text, id));

@@ -20,6 +20,7 @@ describe('commands', () => {
         ['Q', 'openQueue'],
         ['print queue', 'openQueue'],
         ['guide', 'openGuide'],
+        ['help', 'openGuide'],
         ['let’s start a new game', 'openNewGame'],
         ['Who goes first?', 'pickFirstPlayer'],
         ['again', 'repeatRequest'],
@@ -33,12 +34,15 @@ describe('commands', () => {
         ['4 players', 'setPlayerCount', 4],
         ['for players', 'setPlayerCount', 4],
         ['we have eight players', 'setPlayerCount', 8],
+        ['set player count to 4', 'setPlayerCount', 4],
         ['Roll a D20.', 'rollDie', 20],
         ['role a D 20', 'rollDie', 20],
         ['roll AD20', 'rollDie', 20],
+        ['roll 80 20', 'rollDie', 20],
         ['roll a twelve-sided die', 'rollDie', 12],
         ['roll a d one hundred', 'rollDie', 100],
         ['momir zero', 'printMomirCreature', 0],
+        ['Momir IV', 'printMomirCreature', 4],
         ['momir for', 'printMomirCreature', 4],
         ['Momir for five', 'printMomirCreature', 5]
     ])('parses "%s" as %s with the argument %d', (text, command, argument) => {
@@ -48,6 +52,7 @@ describe('commands', () => {
     it.each([
         ['mow mirror 5', 'printMomirCreature'],
         ['Calling Mr. Big', 'openMomirPayphone'],
+        ['undoo', 'undoEvent'],
         ['coffee camera', 'openCopyCamera']
     ])('recognizes the misheard "%s" as %s', (text, command) => {
         expect(parseUtterance(text)).toMatchObject({ action: 'command', command });

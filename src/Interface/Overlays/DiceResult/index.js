@@ -41,7 +41,10 @@ export function DiceResult({ result, onClose }) {
             </Animated.View>
             <View style={[styles.buttons, { bottom }]}>
                 <ButtonRow
-                    buttons={[{ label: t('common.close'), variant: 'secondary', onPress: onClose }, repeatButton]}
+                    buttons={[
+                        { label: t('common.close'), variant: 'secondary', onPress: () => onClose() },
+                        repeatButton
+                    ]}
                 />
             </View>
         </Pressable>

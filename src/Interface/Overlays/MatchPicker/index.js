@@ -7,7 +7,7 @@ import styles from './style';
 import { Button, Dialog } from 'Interface/Components';
 
 /** Closes with the picked Card, or with null when none is right. `currentCardId` marks the card that was printed. */
-export function MatchPicker({ candidates, heardText, quantity, currentCardId, onClose }) {
+export function MatchPicker({ candidates, transcript, quantity, currentCardId, onClose }) {
     const { t } = useTranslation();
     const isCorrection = currentCardId !== undefined;
     const rejectLabel = isCorrection ? t('voice.picker.cancelPrint') : t('voice.picker.none');
@@ -16,7 +16,7 @@ export function MatchPicker({ candidates, heardText, quantity, currentCardId, on
         <Dialog
             testID='match-picker'
             title={isCorrection ? t('voice.picker.correctionTitle') : t('voice.picker.title')}
-            message={t('voice.picker.message', { text: heardText, count: quantity })}
+            message={t('voice.picker.message', { text: transcript, count: quantity })}
             footer={<Button variant='secondary' label={rejectLabel} onPress={() => onClose(null)} />}
             onClose={onClose}
         >

@@ -28,7 +28,7 @@ const TILE_BY_KIND = {
 export function ResultContent({ toast }) {
     const { t } = useTranslation();
     const { voice } = useManagers();
-    const { kind, heardText, title, message, actions, requestId, thumbnail, face } = toast;
+    const { kind, transcript, title, message, actions, requestId, thumbnail, face } = toast;
 
     useEffect(() => {
         AccessibilityInfo.announceForAccessibility(toast.title);
@@ -43,9 +43,9 @@ export function ResultContent({ toast }) {
             )}
             <View style={[styles.texts, actions.length > 0 && styles.textsWithActions]}>
                 <View style={styles.headings}>
-                    {Boolean(heardText) && (
+                    {Boolean(transcript) && (
                         <Text variant='caption' color='textSecondary' numberOfLines={1}>
-                            {t('voice.heardText', { text: heardText })}
+                            {t('voice.transcript', { text: transcript })}
                         </Text>
                     )}
                     <View style={styles.titleRow}>
