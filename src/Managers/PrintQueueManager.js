@@ -67,6 +67,11 @@ export function createPrintQueueManager({ adapters, userStorage, settings, wakeL
         return enqueueJobs(Array.from({ length: quantity }, createRequest));
     }
 
+    /** Enqueues one whole copy of each of `cards`, with a dealt artwork. Returns the request id. */
+    function printCards(cards) {
+        return enqueueJobs(cards.map((card) => createCardRequest(card, artworks.selectArtwork(card), 'whole')));
+    }
+
     /** Removes the unprinted and done jobs of a card that no longer exists. */
     function removeCardJobs(cardId) {
         const isCardJob = (job) => job.content?.cardId === cardId;
@@ -93,6 +98,7 @@ export function createPrintQueueManager({ adapters, userStorage, settings, wakeL
         loadState,
         enqueueJobs,
         printCard,
+        printCards,
         pauseQueue,
         resumeQueue,
         removeCardJobs,

@@ -19,24 +19,23 @@ export function ManaSymbol({ symbol, size, textColor }) {
     const codeStyle = [styles.code, { color, fontSize: size * 0.8, lineHeight: size }];
 
     return (
-        <View
-            aria-hidden
-            style={[styles.symbol, hasCircle && styles.circle, { transform: [{ translateY: size * 0.15 }] }]}
-        >
-            {getVisibleParts(symbol.parts).map(({ code, icon }, index) => (
-                <View
-                    key={index}
-                    style={[
-                        styles.part,
-                        { width: icon ? size : size * Math.max(1, code.length * 0.48), height: size },
-                        hasCircle && { backgroundColor: manaColors[code] ?? manaColors.generic }
-                    ]}
-                >
-                    <Text allowFontScaling={false} style={icon ? iconStyle : codeStyle}>
-                        {icon ?? code}
-                    </Text>
-                </View>
-            ))}
+        <View aria-hidden style={[styles.container, { transform: [{ translateY: size * 0.15 }] }]}>
+            <View style={[styles.symbol, hasCircle && styles.circle]}>
+                {getVisibleParts(symbol.parts).map(({ code, icon }, index) => (
+                    <View
+                        key={index}
+                        style={[
+                            styles.part,
+                            { width: icon ? size : size * Math.max(1, code.length * 0.48), height: size },
+                            hasCircle && { backgroundColor: manaColors[code] ?? manaColors.generic }
+                        ]}
+                    >
+                        <Text allowFontScaling={false} style={icon ? iconStyle : codeStyle}>
+                            {icon ?? code}
+                        </Text>
+                    </View>
+                ))}
+            </View>
         </View>
     );
 }

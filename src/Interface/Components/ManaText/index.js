@@ -23,7 +23,9 @@ export function ManaText({ children, variant = 'body', color = 'textPrimary', st
     const { fontScale } = useWindowDimensions();
     const segments = splitManaText(children);
     const { fontSize } = StyleSheet.flatten([textStyles[variant], style]);
-    const symbolSize = Math.round(fontSize * Math.min(fontScale, sizes.maxFontScale) * 1.1);
+    const { allowFontScaling = true, maxFontSizeMultiplier = sizes.maxFontScale } = textProps;
+    const textScale = allowFontScaling ? Math.min(fontScale, maxFontSizeMultiplier) : 1;
+    const symbolSize = Math.round(fontSize * textScale * 1.1);
 
     return (
         <Text variant={variant} color={color} style={style} aria-label={describeSegments(segments, t)} {...textProps}>

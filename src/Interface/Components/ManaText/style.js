@@ -4,7 +4,9 @@ import { fonts, radii } from 'res/themes';
 import { MANA_FONT } from 'res/themes/prints';
 
 export default StyleSheet.create({
-    symbol: { flexDirection: 'row', marginHorizontal: 1 },
+    // A view inside Text is measured without its margins.
+    container: { paddingHorizontal: 1 },
+    symbol: { flexDirection: 'row' },
     circle: { borderRadius: radii.pill, overflow: 'hidden' },
     part: { alignItems: 'center', justifyContent: 'center' },
     icon: { position: 'absolute', fontFamily: MANA_FONT, includeFontPadding: false },
