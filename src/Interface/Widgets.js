@@ -1,3 +1,4 @@
+export { ArtworkCredit } from './Widgets/ArtworkCredit';
 export { CardDataFallback } from './Widgets/CardDataFallback';
 export { CardDataGate } from './Widgets/CardDataGate';
 export { CardDataProgress } from './Widgets/CardDataProgress';

@@ -32,8 +32,8 @@ export function createFavoriteManager({ adapters, notices, cards, artworks, imag
 
     /** A token's id changes when an update rewords its rules, so the other tokens of its name are searched too. */
     async function loadEntry({ artworkId, cardId, cardName, favoritedAt }) {
-        const namesakes = cards.store.getState().tokens.filter(({ face }) => face.name === cardName);
-        for (const candidateId of new Set([cardId, ...namesakes.map(({ id }) => id)])) {
+        const sameNameTokens = cards.store.getState().tokens.filter(({ face }) => face.name === cardName);
+        for (const candidateId of new Set([cardId, ...sameNameTokens.map(({ id }) => id)])) {
             const card = await cards.loadCard(candidateId);
             const artwork = card?.artworks.find(({ id }) => id === artworkId);
             if (artwork) return { card, artwork, favoritedAt };

@@ -119,3 +119,13 @@ it('prints a cropped photo after "copy camera"', async () => {
 
     expect(await waitForPieces(app, 1)).toHaveLength(1);
 });
+
+it('returns from the print preview of a photo to its crop on Back', async () => {
+    await app.openPage('CopyCamera');
+    await capturePhoto(app);
+    await openPrintPreview(app);
+
+    await app.tapButton('Back');
+
+    await expectVisible(app.page.getByTestId('crop-area'));
+});

@@ -74,8 +74,3 @@ export function summarizeCustomToken(customToken) {
         isCustom: true
     };
 }
-
-/** Returns the face's only color, 'multicolored' or 'colorless'. */
-export function getFrameColor({ colors }) {
-    return colors.length > 1 ? 'multicolored' : (colors[0] ?? 'colorless');
-}

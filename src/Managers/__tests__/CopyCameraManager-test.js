@@ -1,6 +1,7 @@
 import sharp from 'sharp';
 
 import { createTestApp } from 'test/createTestApp';
+import { restartApp } from 'test/tokenFixtures';
 import { waitForQueue } from 'test/waitForQueue';
 
 const VIEWPORT = { width: 360, height: 560 };
@@ -32,11 +33,6 @@ async function enqueuePhoto(quantity) {
     await capturePhoto();
     app.managers.copyCamera.printPhoto(quantity);
     return app.managers.printQueue.store.getState().jobs;
-}
-
-async function restartApp() {
-    await app.managers.userStorage.flushDocuments();
-    app = await createTestApp({ fileSystem: app.fileSystem, keyValueStorage: app.keyValueStorage });
 }
 
 describe('capturing', () => {
@@ -121,7 +117,7 @@ describe('a photo file', () => {
     it('is deleted at the next launch when the process was killed before it had a job', async () => {
         await capturePhoto();
 
-        await restartApp();
+        app = await restartApp(app);
 
         expect(listPhotoFiles()).toEqual([]);
     });
@@ -129,7 +125,7 @@ describe('a photo file', () => {
     it('is kept across a launch while its job waits', async () => {
         await enqueuePhoto(1);
 
-        await restartApp();
+        app = await restartApp(app);
 
         expect(listPhotoFiles()).toHaveLength(1);
     });

@@ -44,14 +44,21 @@ describe('loadEntries', () => {
         expect(await loadArtworkIds()).toEqual([treasure.artworks[1].id]);
     });
 
-    it('omits a favorite only while the card data lacks it', async () => {
-        addFavorites(treasure, [treasure.artworks[0]]);
+    describe('after an update that lacks the token', () => {
+        beforeEach(async () => {
+            addFavorites(treasure, [treasure.artworks[0]]);
+            await updateCardData(SAMPLE_RECORDS.filter(({ name }) => name !== 'Treasure'));
+        });
 
-        await updateCardData(SAMPLE_RECORDS.filter(({ name }) => name !== 'Treasure'));
-        expect(await loadArtworkIds()).toEqual([]);
+        it('omits the favorite', async () => {
+            expect(await loadArtworkIds()).toEqual([]);
+        });
 
-        await updateCardData(SAMPLE_RECORDS);
-        expect(await loadArtworkIds()).toEqual([treasure.artworks[0].id]);
+        it('lists the favorite again when the token returns', async () => {
+            await updateCardData(SAMPLE_RECORDS);
+
+            expect(await loadArtworkIds()).toEqual([treasure.artworks[0].id]);
+        });
     });
 });
 

@@ -1,13 +1,12 @@
-import { getFrameColor } from 'Domain/Cards/customToken';
 import { applyOpacity, colors } from 'res/themes';
-import { frameColors } from 'res/themes/tokens';
+import { placeholderColors } from 'res/themes/cardPlaceholder';
 
 const CORNER_RADIUS = 5;
 
 /** Draws a card that has no card image, around `photo` if there is one. Lengths are in hundredths of its width. */
 function drawFrame(painter, box, face, photo) {
     const unit = box.width / 100;
-    const { light, dark } = frameColors[getFrameColor(face)];
+    const { light, middle } = placeholderColors[face.colors.join('')] ?? placeholderColors.multicolored;
     const createRow = (margin, y, height) => ({
         x: margin * unit,
         y: y * unit,
@@ -19,7 +18,7 @@ function drawFrame(painter, box, face, photo) {
     const artBox = createRow(4, 18, 101);
 
     painter.fillBox(box, CORNER_RADIUS * unit, colors.black);
-    painter.fillBox(artBox, 2 * unit, photo ? colors.white : dark);
+    painter.fillBox(artBox, 2 * unit, photo ? colors.white : middle);
     painter.fillBox(createRow(4, 122, 13), 2 * unit, light);
     drawLabel(face.name, 4, 9, light, 1);
     drawLabel(

@@ -50,7 +50,7 @@ export function layoutStory(cardCount) {
     const top = CARD_AREA.y + (CARD_AREA.height - rowCount * rowStride) / 2;
     const tiltDegrees = cardCount <= MAX_TILTED_CARD_COUNT ? TILT_DEGREES : 0;
     // A single row would leave the story half empty, so it runs diagonally.
-    const columnDrop = rowCount === 1 ? height * 0.6 : 0;
+    const columnStepY = rowCount === 1 ? height * 0.6 : 0;
     const countCardsAbove = (rowIndex) => Math.round((rowIndex * cardCount) / rowCount);
 
     function layoutRow(_, rowIndex) {
@@ -59,7 +59,7 @@ export function layoutStory(cardCount) {
             const centerOffset = columnIndex - (columnCount - 1) / 2;
             return {
                 x: (STORY_SIZE.width - width) / 2 + centerOffset * columnStride,
-                y: top + rowIndex * rowStride + centerOffset * columnDrop,
+                y: top + rowIndex * rowStride + centerOffset * columnStepY,
                 width,
                 height,
                 tiltDegrees: (rowIndex + columnIndex) % 2 === 0 ? -tiltDegrees : tiltDegrees,

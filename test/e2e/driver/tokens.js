@@ -80,7 +80,7 @@ export async function choosePhotos(app, files) {
 export async function saveToken(app) {
     await app.tapButton('Save token');
     await app.page.getByTestId('token-editor').waitFor({ state: 'detached' });
-    await app.page.getByTestId('notice').getByRole('button', { name: 'Close' }).tap();
+    await app.page.evaluate(() => window.preview.managers.notices.dismissNotice());
 }
 
 /** Makes `count` artworks favorites without the screens, taking one from each token in turn. */

@@ -12,9 +12,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import styles from './style';
 import { useCardViewer } from './useCardViewer';
 import { IconButton, Text } from 'Interface/Components';
-import { describeArtwork } from 'Interface/format/describeArtwork';
 import { GlowBackground } from 'Interface/Primitives';
-import { TokenImage } from 'Interface/Widgets';
+import { ArtworkCredit, TokenImage } from 'Interface/Widgets';
 
 /** Shows any card full screen. `artwork` is null for a card without one. */
 export function CardViewer({ card, artwork, onClose }) {
@@ -64,12 +63,7 @@ export function CardViewer({ card, artwork, onClose }) {
                     <Text role='heading' variant='heading' numberOfLines={2} isCentered>
                         {flipCard ? face.name : card.name}
                     </Text>
-                    {artwork && <Text isCentered>{describeArtwork(artwork)}</Text>}
-                    {Boolean(artwork?.setName) && (
-                        <Text variant='caption' color='textSecondary' isCentered>
-                            {artwork.setName}
-                        </Text>
-                    )}
+                    {artwork && <ArtworkCredit artwork={artwork} />}
                 </View>
             </View>
         </View>

@@ -11,7 +11,7 @@ import styles from './style';
 import { TOKEN_COLORS } from 'Domain/Cards/tokenDraft';
 import { Icon, Text } from 'Interface/Components';
 import { Touchable } from 'Interface/Primitives';
-import { frameColors } from 'res/themes/tokens';
+import { placeholderColors } from 'res/themes/cardPlaceholder';
 
 const COLOR_ICONS = { W: Sun, U: Droplet, B: Skull, R: Flame, G: TreeDeciduous };
 
@@ -23,7 +23,7 @@ function ColorOption({ color, isSelected, onPress }) {
             role='checkbox'
             aria-checked={isSelected}
             onPress={onPress}
-            style={[styles.colorOption, isSelected && { backgroundColor: frameColors[color].light }]}
+            style={[styles.colorOption, isSelected && { backgroundColor: placeholderColors[color].light }]}
         >
             <Icon icon={COLOR_ICONS[color]} color={contentColor} />
             <Text variant='caption' color={contentColor} numberOfLines={1} adjustsFontSizeToFit>

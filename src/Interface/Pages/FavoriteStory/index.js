@@ -9,6 +9,7 @@ import { useManagers } from 'App/AppContext';
 import { Banner, Button, EmptyState, LoadingState, Page } from 'Interface/Components';
 import { useAsyncResult } from 'Interface/hooks/useAsyncResult';
 import { useLayoutSize } from 'Interface/hooks/useLayoutSize';
+import { colors } from 'res/themes';
 
 function StoryImage({ story }) {
     const { t } = useTranslation();
@@ -34,23 +35,22 @@ function StoryPage({ onRetry }) {
     const { favorites } = useManagers();
     const { status, value: story } = useAsyncResult(favorites.createStory);
     const retryAction = { label: t('favorites.story.retry'), onPress: onRetry };
+    const shareButton = (
+        <Button
+            icon={Share2}
+            label={t('favorites.story.share')}
+            isDisabled={!story}
+            onPress={() => favorites.shareStory(story)}
+        />
+    );
 
     return (
-        <Page
-            title={t('favorites.story.title')}
-            footer={
-                <Button
-                    icon={Share2}
-                    label={t('favorites.story.share')}
-                    isDisabled={!story}
-                    onPress={() => favorites.shareStory(story)}
-                />
-            }
-        >
+        <Page title={t('favorites.story.title')} footer={status !== 'failed' && shareButton}>
             {status === 'loading' && <LoadingState label={t('favorites.story.loading')} />}
             {status === 'failed' && (
                 <EmptyState
                     icon={ImageOff}
+                    tint={colors.danger}
                     title={t('favorites.story.failed.title')}
                     message={t('favorites.story.failed.message')}
                     action={retryAction}

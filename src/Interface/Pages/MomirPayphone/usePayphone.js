@@ -29,7 +29,7 @@ export function usePayphone() {
     }
 
     /** The queue deals the artwork, so the one that prints is read from the job. */
-    function describeCreature({ card, requestId }) {
+    function getPrintedCreature({ card, requestId }) {
         const { content } = printQueue.store.getState().jobs.find((job) => job.requestId === requestId);
         const artwork = card.artworks.find(({ printingId }) => printingId === content.printingId) ?? null;
         return { card, artwork, name: card.faces[0].name, requestId };
@@ -39,7 +39,7 @@ export function usePayphone() {
         if (manaValue === null) return { status: 'noNumber' };
         try {
             const print = await momir.printMomirCreature(manaValue);
-            return print ? { status: 'connected', creature: describeCreature(print) } : { status: 'noCreature' };
+            return print ? { status: 'connected', creature: getPrintedCreature(print) } : { status: 'noCreature' };
         } catch {
             return { status: 'failed' };
         }

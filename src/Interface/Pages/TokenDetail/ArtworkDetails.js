@@ -5,10 +5,10 @@ import { View } from 'react-native';
 
 import styles from './style';
 import { IconButton, ManaText, Panel, Text } from 'Interface/Components';
-import { describeArtwork } from 'Interface/format/describeArtwork';
 import { useCachedImage } from 'Interface/hooks/useCachedImage';
+import { ArtworkCredit } from 'Interface/Widgets';
 
-function ArtworkCredit({ slides, index, onSelectIndex }) {
+function SlideNavigation({ slides, index, onSelectIndex }) {
     const { t } = useTranslation();
     const { artwork } = slides[index];
     const hasOtherSlides = slides.length > 1;
@@ -26,14 +26,7 @@ function ArtworkCredit({ slides, index, onSelectIndex }) {
     return (
         <View style={styles.creditRow}>
             {renderStepButton(ChevronLeft, t('tokens.detail.previous'), index - 1)}
-            <View style={styles.fill}>
-                <Text variant='strong' isCentered>
-                    {describeArtwork(artwork)}
-                </Text>
-                <Text variant='caption' color='textSecondary' isCentered>
-                    {[artwork.setName, position].filter(Boolean).join(' · ')}
-                </Text>
-            </View>
+            <ArtworkCredit artwork={artwork} details={[position]} style={styles.fill} />
             {renderStepButton(ChevronRight, t('tokens.detail.next'), index + 1)}
         </View>
     );
@@ -62,7 +55,9 @@ export function ArtworkDetails({ card, slides, index, onSelectIndex }) {
 
     return (
         <View style={styles.details}>
-            {card.artworks.length > 0 && <ArtworkCredit slides={slides} index={index} onSelectIndex={onSelectIndex} />}
+            {card.artworks.length > 0 && (
+                <SlideNavigation slides={slides} index={index} onSelectIndex={onSelectIndex} />
+            )}
             <ArtworkHint slides={slides} index={index} />
             <Panel style={styles.rulesPanel}>
                 <View style={styles.typeRow}>

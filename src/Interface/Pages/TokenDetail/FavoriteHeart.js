@@ -10,14 +10,14 @@ import styles from './style';
 import { Icon, Text } from 'Interface/Components';
 import { durations } from 'res/themes';
 
-const RESTING_POSE = { x: 0, y: 0, scale: 1 };
+const IDENTITY_TRANSFORM = { x: 0, y: 0, scale: 1 };
 const DRAG_SCALE = 2;
 
 /** A heart to drag or tap. `onDrop` gets the window point at which the heart was released. */
 export function FavoriteHeart({ isFavorite, onDragChange, onDrop, onPress }) {
     const { t } = useTranslation();
     const slotRef = useRef(null);
-    const pose = useSharedValue(RESTING_POSE);
+    const dragTransform = useSharedValue(IDENTITY_TRANSFORM);
 
     function handleDrop(translationX, translationY) {
         slotRef.current?.measureInWindow((x, y, width, height) =>
@@ -27,9 +27,10 @@ export function FavoriteHeart({ isFavorite, onDragChange, onDrop, onPress }) {
 
     const pan = usePanGesture({
         onActivate: () => scheduleOnRN(onDragChange, true),
-        onUpdate: ({ translationX, translationY }) => pose.set({ x: translationX, y: translationY, scale: DRAG_SCALE }),
+        onUpdate: ({ translationX, translationY }) =>
+            dragTransform.set({ x: translationX, y: translationY, scale: DRAG_SCALE }),
         onDeactivate: ({ translationX, translationY, canceled }) => {
-            pose.set(withTiming(RESTING_POSE, { duration: durations.normal }));
+            dragTransform.set(withTiming(IDENTITY_TRANSFORM, { duration: durations.normal }));
             scheduleOnRN(onDragChange, false);
             if (!canceled) scheduleOnRN(handleDrop, translationX, translationY);
         }
@@ -38,7 +39,7 @@ export function FavoriteHeart({ isFavorite, onDragChange, onDrop, onPress }) {
     const gesture = useCompetingGestures(pan, tap);
 
     const heartStyle = useAnimatedStyle(() => {
-        const { x, y, scale } = pose.get();
+        const { x, y, scale } = dragTransform.get();
         return { transform: [{ translateX: x }, { translateY: y }, { scale }] };
     });
 
