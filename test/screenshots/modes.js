@@ -178,5 +178,7 @@ export default {
         await app.tapButton('Pick');
         await pickFirstCards(app, 29);
         await captureScreenshot('pools');
+        await app.openPage('GameModes');
+        await captureScreenshot('list');
     }
 };

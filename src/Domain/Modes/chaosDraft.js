@@ -73,6 +73,11 @@ export function isDraftInQueue({ requestId }, queue) {
     return getRequestProgress(queue, requestId).totalCount > 1;
 }
 
+/** Returns whether the draft is being picked on screen or still has jobs to print. */
+export function isDraftInProgress({ packs, requestId }, unprintedJobs) {
+    return packs !== null || unprintedJobs.some((job) => job.requestId === requestId);
+}
+
 /** Counts by the remaining headers, so that removing a card from a later pack does not change the result. */
 export function countPrintedPacks({ sets, requestId }, unprintedJobs) {
     const contentTypes = unprintedJobs.filter((job) => job.requestId === requestId).map((job) => job.content.type);
