@@ -9,6 +9,8 @@ import { Text } from '../Text';
 import { useManagers } from 'App/AppContext';
 import { GlowBackground } from 'Interface/Primitives';
 
+const MAX_LARGE_TITLE_LENGTH = 18;
+
 /**
  * The frame of every page but the board: background, safe areas, header and keyboard avoidance.
  *
@@ -23,6 +25,7 @@ export function Page({ title, actions, footer, isScrollable = true, isWide = fal
     const { navigation } = useManagers();
     const { top, right, bottom, left } = useSafeAreaInsets();
     const columnStyle = isWide ? null : styles.boundedColumn;
+    const titleVariant = title?.length > MAX_LARGE_TITLE_LENGTH ? 'heading' : 'title';
 
     return (
         <View testID={testID} style={styles.page}>
@@ -33,14 +36,7 @@ export function Page({ title, actions, footer, isScrollable = true, isWide = fal
             >
                 <View style={[styles.header, columnStyle]}>
                     <IconButton icon={ChevronLeft} size={26} label={t('common.back')} onPress={navigation.closePage} />
-                    <Text
-                        role='heading'
-                        variant='title'
-                        numberOfLines={1}
-                        adjustsFontSizeToFit
-                        minimumFontScale={0.7}
-                        style={styles.title}
-                    >
+                    <Text role='heading' variant={titleVariant} numberOfLines={2} style={styles.title}>
                         {title}
                     </Text>
                     {actions}

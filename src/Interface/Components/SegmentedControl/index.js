@@ -2,6 +2,7 @@ import { View } from 'react-native';
 
 import styles from './style';
 import { Text } from '../Text';
+import { MAX_COMPACT_FONT_SCALE } from '../Text/fontScales';
 import { Touchable } from 'Interface/Primitives';
 
 /** @param {{ label: string, options: { value: unknown, label: string, isDisabled?: boolean }[] }} props */
@@ -24,6 +25,7 @@ export function SegmentedControl({ label, options, value, onChange }) {
                                 variant={isSelected ? 'captionStrong' : 'caption'}
                                 color={isSelected ? 'textPrimary' : 'textSecondary'}
                                 isCentered
+                                maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
                             >
                                 {option.label}
                             </Text>

@@ -1,11 +1,9 @@
 import { Text as NativeText } from 'react-native';
 
+import { MAX_FONT_SCALES_BY_VARIANT } from './fontScales';
 import { LiveText } from './LiveText';
 import styles from './style';
 import { colors, sizes } from 'res/themes';
-
-/** Large type grows less than body text, as in the system's own text styles. */
-const MAX_FONT_SCALES_BY_VARIANT = { title: 1.25, heading: 1.4 };
 
 /**
  * @param {object} props
