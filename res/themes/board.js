@@ -2,9 +2,10 @@ import { colors, seatColors } from './main';
 
 export const boardColors = {
     seatBorder: '#FFFFFF24',
-    chip: '#06071FB8',
+    chip: '#06071FD9',
     pressedHalf: '#FFFFFF1F',
-    dimmedSeat: '#06071F73',
+    trailScrim: '#06071F73',
+    panelScrim: '#06071FB3',
     sign: '#FFFFFFA6',
     idleLane: '#FFFFFF14',
     panelShadow: '#000000A6',

@@ -33,7 +33,8 @@ it('acceptance 1: a drag from seat 1 to seat 3 deals 5 commander damage in one t
 it('acceptance 2: 21 damage from partner B flags a defeat and leaves partner A unchanged', async () => {
     await board.dealDamage(app, { sourceNumber: 2, targetNumber: 4, amount: 3 });
 
-    for (const amount of [8, 7, 6]) {
+    // A longer slide ends at the board's edge, where the amount keeps counting until the release.
+    for (const amount of [7, 7, 7]) {
         await board.dealDamage(app, { sourceNumber: 2, targetNumber: 4, amount, partner: 'B' });
     }
 

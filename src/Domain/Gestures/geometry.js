@@ -66,6 +66,14 @@ export function intersectsCircle(box, circle) {
     return getDistance(nearestPoint, circle) < circle.radius;
 }
 
+export function intersectsFrame(first, second) {
+    const [firstSize, secondSize] = [first, second].map((frame) => rotateSize(frame, frame.rotation));
+    return (
+        Math.abs(first.x - second.x) < (firstSize.width + secondSize.width) / 2 &&
+        Math.abs(first.y - second.y) < (firstSize.height + secondSize.height) / 2
+    );
+}
+
 /** Converts a size between board axes and the local axes of a frame with `rotation`. */
 export function rotateSize({ width, height }, rotation) {
     return rotation % 180 === 0 ? { width, height } : { width: height, height: width };

@@ -1,5 +1,5 @@
 import { computeStripLayout } from './stripLayout';
-import { clamp, intersectsCircle, rotateSize, toLocalPoint } from '../geometry';
+import { clamp, intersectsCircle, intersectsFrame, rotateSize, toLocalPoint } from '../geometry';
 
 /**
  * @typedef {object} SeatLayout A Frame with these further properties.
@@ -8,6 +8,7 @@ import { clamp, intersectsCircle, rotateSize, toLocalPoint } from '../geometry';
  * @property {{ x: number, y: number, radius: number }} dial The area that the dial covers, in local coordinates.
  * @property {boolean} isMirrored The dial covers the left corner, so the seat number and chips are on the right.
  * @property {import('./stripLayout').StripLayout} strip
+ * @property {number[]} coveringSeatIndexes The seats whose strips overlap this seat, including its own.
  */
 
 export const BAR_HEIGHT_DP = 44;
@@ -94,6 +95,10 @@ function computeScale({ width, height }, frames) {
     return clamp(Math.min(Math.min(width, height) / UNSCALED_BOARD_SIDE_DP, ...seatScales), 1, MAX_SCALE);
 }
 
+function listCoveringSeatIndexes(frame, seats) {
+    return seats.filter(({ strip }) => intersectsFrame(strip, frame)).map(({ seatIndex }) => seatIndex);
+}
+
 /**
  * Drawing and hit testing both read this layout.
  *
@@ -111,5 +116,10 @@ export function computeBoardLayout({ width, height }, playerCount) {
         const seat = { ...frame, seatIndex, scale, dial: localDial, isMirrored: intersectsCircle(leftEdge, localDial) };
         return { ...seat, strip: computeStripLayout(seat, boardSize) };
     });
-    return { width, height, dial, seats };
+    return {
+        width,
+        height,
+        dial,
+        seats: seats.map((seat) => ({ ...seat, coveringSeatIndexes: listCoveringSeatIndexes(seat, seats) }))
+    };
 }

@@ -13,6 +13,10 @@ const MIN_FONT_SIZE = 12;
 const SIGN_SIZE_DP = 14;
 const DELTA_CHARACTER_COUNT = 3;
 const MIN_DELTA_FONT_SIZE = 24;
+const MAX_CAPTION_HEIGHT_DP = 30;
+
+/** The width of the longest common caption, "21 commander damage", relative to its height. */
+const CAPTION_ASPECT_RATIO = 7.4;
 
 function createTextBox(center, fontSize, characterCount) {
     const width = fontSize * DIGIT_WIDTH_EM * characterCount;
@@ -78,13 +82,17 @@ function computeSignBoxes({ height, scale }, lifeBox, dial) {
     };
 }
 
+/** The caption runs under the chips of a narrow seat. Otherwise it grows into the space below the total. */
 function computeCaptionBox(seatLayout, lifeBox, chipsRight) {
-    const height = CAPTION_HEIGHT_DP * seatLayout.scale;
-    const margin = (SEAT_PADDING_DP * seatLayout.scale) / 2;
-    const y = seatLayout.height - margin - height / 2;
-    if (isNarrowSeat(seatLayout)) return { x: seatLayout.width / 2, y, width: seatLayout.width - 2 * margin, height };
-    const halfWidth = Math.min(lifeBox.x - chipsRight, seatLayout.width - margin - lifeBox.x);
-    return { x: lifeBox.x, y, width: 2 * halfWidth, height };
+    const { scale } = seatLayout;
+    const margin = (SEAT_PADDING_DP * scale) / 2;
+    const createBox = (x, width, height) => ({ x, y: seatLayout.height - margin - height / 2, width, height });
+    const minHeight = CAPTION_HEIGHT_DP * scale;
+    if (isNarrowSeat(seatLayout)) return createBox(seatLayout.width / 2, seatLayout.width - 2 * margin, minHeight);
+
+    const width = 2 * Math.min(lifeBox.x - chipsRight, seatLayout.width - margin - lifeBox.x);
+    const fittedHeight = Math.min((seatLayout.height - lifeBox.height) / 2 - 3 * margin, width / CAPTION_ASPECT_RATIO);
+    return createBox(lifeBox.x, width, clamp(fittedHeight, minHeight, MAX_CAPTION_HEIGHT_DP * scale));
 }
 
 /** Returns the Box of every element of `seat`, in the local coordinates of `seatLayout`. */

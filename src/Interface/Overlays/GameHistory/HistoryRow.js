@@ -10,6 +10,7 @@ import { MODE_ICONS } from 'Interface/format/modeIcons';
 import { SeatBadge } from 'Interface/Widgets';
 
 const BADGE_SIZE = 30;
+const MAX_TIME_FONT_SCALE = 1.2;
 
 /** Names the event's seat, with its resulting life when the event changed that. */
 function describeSeatResult(t, { event: { kind, payload }, game }) {
@@ -47,7 +48,11 @@ export function HistoryRow({ entry }) {
                     </Text>
                 )}
             </View>
-            <Text variant='caption' color={isUndone ? 'highlight' : 'textSecondary'}>
+            <Text
+                variant='caption'
+                color={isUndone ? 'highlight' : 'textSecondary'}
+                maxFontSizeMultiplier={MAX_TIME_FONT_SCALE}
+            >
                 {isUndone ? t('game.history.undone') : t('game.history.time', { time: new Date(event.time) })}
             </Text>
         </View>

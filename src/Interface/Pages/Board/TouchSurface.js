@@ -34,8 +34,8 @@ export function TouchSurface({ layout }) {
                     <Seat key={seatLayout.seatIndex} seatLayout={seatLayout} />
                 ))}
                 <Dial dial={layout.dial} touchTracks={touchTracks} />
-                <SeatPanels seatLayouts={layout.seats} />
                 <Trails touchTracks={touchTracks} />
+                <SeatPanels seatLayouts={layout.seats} />
             </View>
         </GestureDetector>
     );

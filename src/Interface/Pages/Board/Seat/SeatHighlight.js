@@ -12,27 +12,30 @@ function isHalfPressed(pointers, seatIndex, sign) {
     );
 }
 
-function isDragEndpoint(pointers, seatIndex) {
-    return pointers.some(
-        (pointer) => pointer.phase === 'drag' && [pointer.seatIndex, pointer.targetIndex].includes(seatIndex)
+function isDragEndpoint({ pointers, strips }, seatIndex) {
+    return (
+        strips.some((strip) => strip.isAttack && strip.stat.sourceIndex === seatIndex) ||
+        pointers.some(
+            (pointer) => pointer.phase === 'drag' && [pointer.sourceIndex, pointer.targetIndex].includes(seatIndex)
+        )
     );
 }
 
-/** Returns whether a trail, a strip or the glyph help is drawn over the seat. */
-function isCovered({ pointers, strips, glyphHelpSeatIndex }, seatIndex) {
-    return (
-        glyphHelpSeatIndex === seatIndex ||
-        strips.some((strip) => strip.seatIndex === seatIndex) ||
-        pointers.some((pointer) => pointer.phase === 'stroke' && pointer.seatIndex === seatIndex)
-    );
+function hasStroke(pointers, seatIndex) {
+    return pointers.some((pointer) => pointer.phase === 'stroke' && pointer.seatIndex === seatIndex);
+}
+
+function hasPanel({ strips, glyphHelpSeatIndex }, seatIndexes) {
+    return seatIndexes.includes(glyphHelpSeatIndex) || strips.some((strip) => seatIndexes.includes(strip.seatIndex));
 }
 
 /** Tints a pressed half or a covered seat. The border marks the monarch, the first player and both ends of a drag. */
-export function SeatHighlight({ seatIndex, isMonarch }) {
+export function SeatHighlight({ seatLayout: { seatIndex, coveringSeatIndexes }, isMonarch }) {
     const isTopPressed = useManagerState('board', ({ pointers }) => isHalfPressed(pointers, seatIndex, 1));
     const isBottomPressed = useManagerState('board', ({ pointers }) => isHalfPressed(pointers, seatIndex, -1));
-    const isInDrag = useManagerState('board', ({ pointers }) => isDragEndpoint(pointers, seatIndex));
-    const isDimmed = useManagerState('board', (state) => isCovered(state, seatIndex));
+    const isInDrag = useManagerState('board', (state) => isDragEndpoint(state, seatIndex));
+    const isUnderTrail = useManagerState('board', ({ pointers }) => hasStroke(pointers, seatIndex));
+    const isUnderPanel = useManagerState('board', (state) => hasPanel(state, coveringSeatIndexes));
     const isFirstPlayer = useManagerState(
         'game',
         ({ captions }) =>
@@ -40,7 +43,7 @@ export function SeatHighlight({ seatIndex, isMonarch }) {
     );
 
     return (
-        <View style={[styles.highlightLayer, isDimmed && styles.dimmedLayer]}>
+        <View style={[styles.highlightLayer, isUnderTrail && styles.trailScrim, isUnderPanel && styles.panelScrim]}>
             {isTopPressed && <View style={[styles.pressedHalf, styles.topHalf]} />}
             {isBottomPressed && <View style={[styles.pressedHalf, styles.bottomHalf]} />}
             <View

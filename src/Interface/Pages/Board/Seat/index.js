@@ -26,7 +26,7 @@ export function Seat({ seatLayout }) {
             <LifeDelta seatIndex={seatIndex} contentLayout={contentLayout} />
             <SeatCaption seatIndex={seatIndex} defeat={defeat} contentLayout={contentLayout} />
             <SeatChips seatIndex={seatIndex} seat={seat} contentLayout={contentLayout} />
-            <SeatHighlight seatIndex={seatIndex} isMonarch={seat.isMonarch} />
+            <SeatHighlight seatLayout={seatLayout} isMonarch={seat.isMonarch} />
         </View>
     );
 }

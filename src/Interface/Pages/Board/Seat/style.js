@@ -6,7 +6,8 @@ import { boardColors } from 'res/themes/board';
 export default StyleSheet.create({
     seat: { overflow: 'hidden', borderRadius: radii.seat },
     highlightLayer: { position: 'absolute', inset: 0, pointerEvents: 'none' },
-    dimmedLayer: { backgroundColor: boardColors.dimmedSeat },
+    trailScrim: { backgroundColor: boardColors.trailScrim },
+    panelScrim: { backgroundColor: boardColors.panelScrim },
     border: {
         position: 'absolute',
         inset: 0,

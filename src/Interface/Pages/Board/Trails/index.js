@@ -22,13 +22,14 @@ function GlyphTrail({ pointerId, touchTracks }) {
     );
 }
 
-function DamageArrow({ pointerId, touchTracks, color }) {
+/** The arrow ends under the finger, or at `lockPoint` once the target is locked. */
+function DamageArrow({ pointerId, touchTracks, lockPoint, color }) {
     const shaftProps = useAnimatedProps(() => {
-        const { startX, startY, x, y } = touchTracks.get()[pointerId];
+        const { startX, startY, x, y } = { ...touchTracks.get()[pointerId], ...lockPoint };
         return { d: `M${startX} ${startY}L${x} ${y}` };
     });
     const endProps = useAnimatedProps(() => {
-        const { startX, startY, x, y } = touchTracks.get()[pointerId];
+        const { startX, startY, x, y } = { ...touchTracks.get()[pointerId], ...lockPoint };
         const backwardAngle = Math.atan2(startY - y, startX - x);
         const [leftTip, rightTip] = [-1, 1].map((side) => {
             const angle = backwardAngle + side * ARROWHEAD_SPREAD_RADIANS;
@@ -45,17 +46,26 @@ function DamageArrow({ pointerId, touchTracks, color }) {
     );
 }
 
+function hasTrail({ phase, sourceIndex }) {
+    return phase === 'stroke' || phase === 'drag' || (phase === 'slide' && sourceIndex !== null);
+}
+
 function PointerTrail({ pointerId, touchTracks }) {
-    const dragSourceIndex = useManagerState(
+    const [phase, sourceIndex, anchorPoint] = useManagerState(
         'board',
-        ({ pointers }) => pointers.find(({ id, phase }) => id === pointerId && phase === 'drag')?.seatIndex
+        useShallow(({ pointers }) => {
+            const pointer = pointers.filter(hasTrail).find(({ id }) => id === pointerId);
+            return pointer ? [pointer.phase, pointer.sourceIndex, pointer.anchorPoint] : [];
+        })
     );
-    if (dragSourceIndex === undefined) return <GlyphTrail pointerId={pointerId} touchTracks={touchTracks} />;
-    return <DamageArrow pointerId={pointerId} touchTracks={touchTracks} color={seatColors[dragSourceIndex].light} />;
+    if (!phase) return null;
+    if (phase === 'stroke') return <GlyphTrail pointerId={pointerId} touchTracks={touchTracks} />;
+    const color = seatColors[sourceIndex].light;
+    return <DamageArrow pointerId={pointerId} touchTracks={touchTracks} lockPoint={anchorPoint} color={color} />;
 }
 
 function listTrailPointerIds({ pointers }) {
-    return pointers.filter(({ phase }) => phase === 'stroke' || phase === 'drag').map(({ id }) => id);
+    return pointers.filter(hasTrail).map(({ id }) => id);
 }
 
 /** React only mounts a trail or an arrow. Its path follows the finger on the UI thread. */
