@@ -1,5 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
-import { Keyboard, View } from 'react-native';
+import { Keyboard, useWindowDimensions, View } from 'react-native';
 
 import styles, { COLUMN_GAP } from './style';
 import { useLayoutSize } from 'Interface/hooks/useLayoutSize';
@@ -8,15 +8,18 @@ import { sizes } from 'res/themes';
 const MIN_WIDE_GRID_WIDTH = 600;
 const MIN_ITEM_WIDTHS = { small: { narrow: 92, wide: 132 }, large: { narrow: 140, wide: 170 } };
 
-function getColumnLayout(gridWidth, cardSize) {
-    const minItemWidth = MIN_ITEM_WIDTHS[cardSize][gridWidth < MIN_WIDE_GRID_WIDTH ? 'narrow' : 'wide'];
+/** Items widen with the system's `fontScale`, so that their titles do not break inside a word. */
+function getColumnLayout(gridWidth, cardSize, fontScale) {
+    const widthScale = Math.min(Math.max(1, fontScale), sizes.maxFontScale);
+    const minItemWidth = widthScale * MIN_ITEM_WIDTHS[cardSize][gridWidth < MIN_WIDE_GRID_WIDTH ? 'narrow' : 'wide'];
     const rowWidth = gridWidth - 2 * sizes.pagePadding + COLUMN_GAP;
     const columnCount = Math.max(2, Math.floor(rowWidth / (minItemWidth + COLUMN_GAP)));
     return { columnCount, itemWidth: rowWidth / columnCount - COLUMN_GAP };
 }
 
 function SizedGrid({ width, cardSize = 'small', renderCard, ...listProps }) {
-    const { columnCount, itemWidth } = getColumnLayout(width, cardSize);
+    const { fontScale } = useWindowDimensions();
+    const { columnCount, itemWidth } = getColumnLayout(width, cardSize, fontScale);
     return (
         <FlashList
             numColumns={columnCount}

@@ -5,20 +5,18 @@ import { ScrollView, View } from 'react-native';
 
 import styles from './style';
 import { useManagers, useManagerState } from 'App/AppContext';
-import { createCardRequest } from 'Domain/Printing/Queue/createJobs';
 import { Button, Section } from 'Interface/Components';
 import { PrintProgress, TokenTile } from 'Interface/Widgets';
 
 export function MadeTokens({ tokenIds, tileWidth }) {
     const { t } = useTranslation();
-    const { catalog, artworks, printQueue } = useManagers();
+    const { catalog, printQueue } = useManagers();
     const tokens = useManagerState('catalog', (state) => state.tokens).filter(({ id }) => tokenIds.includes(id));
     const [requestId, setRequestId] = useState(null);
 
     async function printTokens() {
         const tokenCards = (await Promise.all(tokens.map(({ id }) => catalog.loadCard(id)))).filter(Boolean);
-        const requests = tokenCards.map((card) => createCardRequest(card, artworks.selectArtwork(card), 'whole'));
-        setRequestId(printQueue.enqueueJobs(requests));
+        setRequestId(printQueue.printCards(tokenCards));
     }
 
     return (

@@ -7,6 +7,7 @@ import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-na
 import { scheduleOnRN } from 'react-native-worklets';
 
 import styles from './style';
+import { getButtonProps } from 'Interface/accessibility';
 import { Icon, Text } from 'Interface/Components';
 import { durations } from 'res/themes';
 
@@ -48,11 +49,7 @@ export function FavoriteHeart({ isFavorite, onDragChange, onDrop, onPress }) {
             <View ref={slotRef} collapsable={false} style={styles.heartSlot}>
                 <GestureDetector gesture={gesture}>
                     <Animated.View
-                        accessible
-                        role='button'
-                        aria-label={isFavorite ? t('favorites.remove') : t('favorites.add')}
-                        accessibilityActions={[{ name: 'activate' }]}
-                        onAccessibilityAction={onPress}
+                        {...getButtonProps(isFavorite ? t('favorites.remove') : t('favorites.add'), onPress)}
                         style={[styles.heart, heartStyle]}
                     >
                         <Icon icon={Heart} size={26} color='favorite' isFilled />
