@@ -24,7 +24,13 @@ function PrintEstimate({ printer, cardCount, headerCount }) {
         <View testID='draft-estimate' style={styles.estimate}>
             {Object.entries(values).map(([name, value]) => (
                 <View key={name} accessible style={styles.fill}>
-                    <Text variant='numeral' isCentered style={styles.estimateValue}>
+                    <Text
+                        variant='numeral'
+                        isCentered
+                        numberOfLines={1}
+                        adjustsFontSizeToFit
+                        style={styles.estimateValue}
+                    >
                         {value}
                     </Text>
                     <Text variant='caption' color='textSecondary' isCentered>

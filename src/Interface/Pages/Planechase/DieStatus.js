@@ -27,7 +27,13 @@ export function DieStatus({ modeState }) {
         <View style={styles.status}>
             <PlanarDie dieFace={dieFace} rollCount={rollCount} />
             <View accessible aria-live='polite' style={styles.statusTexts}>
-                <Text testID='planar-die-result' variant='heading' color={TITLE_COLORS[dieFace]}>
+                <Text
+                    testID='planar-die-result'
+                    variant='heading'
+                    color={TITLE_COLORS[dieFace]}
+                    numberOfLines={1}
+                    adjustsFontSizeToFit
+                >
                     {title}
                 </Text>
                 <ManaText testID='planar-die-cost' variant='caption' color='textSecondary'>
