@@ -58,7 +58,12 @@ export function createVoiceManager(dependencies) {
         const { status, update } = catalog.store.getState();
         if (status === 'ready') return toasts.showRefusal(reason, { transcript, ...options });
         const label = update ? i18n.t('voice.actions.showDownload') : i18n.t('voice.actions.downloadCardData');
-        return toasts.showRefusal('noCardData', { transcript, actions: [{ label, onPress: downloadCardData }] });
+        const actions = [{ label, onPress: downloadCardData }];
+        return toasts.showRefusal(update ? 'cardDataDownloading' : 'noCardData', {
+            kind: 'download',
+            transcript,
+            actions
+        });
     }
 
     function refuseUtterance({ reason, command }, transcript) {

@@ -146,12 +146,19 @@ it('opens a focused text field when the microphone is tapped', async () => {
     await expectVisible(app.page.getByTestId('typed-command').locator('input:focus'));
 });
 
+it('explains a blocked microphone permission when the microphone is held', async () => {
+    const app = await openApp();
+    await setMicrophonePermission(app, 'blocked');
+
+    await holdMicrophone(app);
+    await app.touch.releasePoints();
+
+    await expectVisible(getVoiceToast(app).getByText('Voice is off'));
+});
+
 it('runs a typed command when the microphone permission is blocked', async () => {
     const app = await openApp();
     await setMicrophonePermission(app, 'blocked');
-    await holdMicrophone(app);
-    await app.touch.releasePoints();
-    await expectVisible(getVoiceToast(app).getByText('Voice is off'));
 
     await typeCommand(app, '6 players');
 

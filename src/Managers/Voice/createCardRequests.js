@@ -1,6 +1,5 @@
 import { MAX_UNCONFIRMED_QUANTITY } from 'Constants/cards';
 import { openTokenPicksDocument } from 'Data/User/tokenPicks';
-import { createCardRequest } from 'Domain/Printing/Queue/createJobs';
 import { i18n } from 'Utils/i18n';
 import { normalizeText } from 'Utils/text';
 
@@ -8,16 +7,7 @@ import { normalizeText } from 'Utils/text';
  * Prints what a CardIntent names, asks when it is doubtful, and remembers the player's picks. A request is a
  * CardIntent with its `transcript`. `onPrinted` receives a function that repeats the print for a new `transcript`.
  */
-export function createCardRequests({
-    userStorage,
-    notices,
-    navigation,
-    cards,
-    artworks,
-    printQueue,
-    toasts,
-    onPrinted
-}) {
+export function createCardRequests({ userStorage, notices, navigation, cards, printQueue, toasts, onPrinted }) {
     const picksDocument = openTokenPicksDocument(userStorage);
     let tokenPicks = [];
 
@@ -58,10 +48,9 @@ export function createCardRequests({
             toasts.showRefusal('noTokens', { transcript: request.transcript, values: { name } });
             return null;
         }
-        const jobRequests = tokens.map((token) => createCardRequest(token, artworks.selectArtwork(token), 'whole'));
         return {
             card: tokens[0],
-            requestId: printQueue.enqueueJobs(jobRequests),
+            requestId: printQueue.printCards(tokens),
             title: i18n.t('voice.madeTokens', { count: tokens.length, name, tokenName: tokens[0].name })
         };
     }

@@ -49,10 +49,10 @@ export function createToasts({ clock, store, notices, printQueue }) {
     }
 
     /** Shows and speaks why a request did nothing. */
-    function showRefusal(reason, { transcript, actions, values }) {
+    function showRefusal(reason, { kind = 'refusal', transcript, actions, values }) {
         const title = i18n.t(`voice.refusals.${reason}.title`, values);
         const message = i18n.t(`voice.refusals.${reason}.message`, values);
-        showToast({ kind: reason === 'noCardData' ? 'download' : 'refusal', transcript, title, message, actions });
+        showToast({ kind, transcript, title, message, actions });
         notices.speakFeedback(title);
     }
 

@@ -189,6 +189,14 @@ describe('without card data', () => {
         }
     );
 
+    it('says that the download is running when a card is requested during it', async () => {
+        app.managers.catalog.store.setState({ update: { phase: 'connecting' } });
+
+        await submitText(app, 'treasure');
+
+        expect(getToast(app).title).toBe('Cards are on their way');
+    });
+
     it('changes the player count', async () => {
         await submitText(app, 'six players');
 

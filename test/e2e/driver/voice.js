@@ -1,5 +1,6 @@
 import { setTimeout as waitForDuration } from 'node:timers/promises';
 
+import { sendSimultaneousTouches } from './board';
 import { getCenterPoint } from './createTouchScreen';
 
 /** A shorter press of the microphone is a tap. */
@@ -44,8 +45,10 @@ export async function speakPhrase(app, ...hypotheses) {
     await app.page.waitForFunction(() => !window.preview.managers.voice.store.getState().isRecognizing);
 }
 
+/** The press and the release share one timestamp, so that a slow render between them does not make a hold. */
 export async function tapMicrophone(app) {
-    await app.touch.tapPoints([await findMicrophonePoint(app)]);
+    const point = await findMicrophonePoint(app);
+    await sendSimultaneousTouches(app, () => app.touch.tapPoints([point]));
 }
 
 export async function typeCommand(app, text) {

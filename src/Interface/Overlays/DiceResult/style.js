@@ -8,7 +8,7 @@ export default StyleSheet.create({
         alignItems: 'center',
         justifyContent: 'center',
         gap: 36,
-        backgroundColor: applyOpacity(colors.background, 0.92)
+        backgroundColor: applyOpacity(colors.background, 0.98)
     },
     caption: { fontSize: 36 },
     oppositeCaption: { transform: [{ rotate: '180deg' }] },

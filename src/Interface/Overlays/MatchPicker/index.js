@@ -2,9 +2,14 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { CandidateRow } from './CandidateRow';
-import { describeCandidate } from './describeCandidate';
 import styles from './style';
 import { Button, Dialog } from 'Interface/Components';
+import { describeDistinctly, describeToken } from 'Interface/format/describeToken';
+
+function describeCandidate({ kind, faces }, candidates) {
+    const frontFaces = candidates.map((candidate) => candidate.faces[0]);
+    return describeDistinctly(faces[0], frontFaces, kind === 'card' ? (face) => face.typeLine : describeToken);
+}
 
 /** Closes with the picked Card, or with null when none is right. `currentCardId` marks the card that was printed. */
 export function MatchPicker({ candidates, transcript, quantity, currentCardId, onClose }) {

@@ -22,7 +22,7 @@ export function ListeningContent() {
                 {partialText === '' ? (
                     <Text color='textSecondary'>{t('voice.listeningHint')}</Text>
                 ) : (
-                    <Text variant='heading' numberOfLines={2}>
+                    <Text variant='heading' numberOfLines={4}>
                         {partialText}
                     </Text>
                 )}
