@@ -6,7 +6,6 @@ const ES_MODULE_PACKAGES = [
     '@react-navigation',
     '@sayem314',
     '@shopify',
-    'double-metaphone',
     'lucide-react-native',
     'p-limit',
     'standard-navigation',
