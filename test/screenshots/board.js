@@ -109,6 +109,11 @@ export default {
         await board.dispatchGameEvents(app, [createPlayerCountEvent(6)]);
         await board.selectDamage(app, { sourceNumber: 1, targetNumber: 3, amount: 3, partner: 'B' });
         await captureScreenshot('small-seat-strip');
+        await app.touch.releasePoints();
+
+        await board.dispatchGameEvents(app, [createPlayerCountEvent(5), ...MID_GAME_EVENTS]);
+        await board.selectDamage(app, { sourceNumber: 3, targetNumber: 1, amount: 3 });
+        await captureScreenshot('strip-over-bar');
     },
 
     async overlays(app, captureScreenshot) {

@@ -8,6 +8,11 @@ export function isStripHeld(strips, seatIndex) {
     return strips.some((strip) => strip.seatIndex === seatIndex && strip.pointerId !== null);
 }
 
+/** Returns whether a strip or the glyph help is open on any of `seatIndexes`. */
+export function hasPanel({ strips, glyphHelpSeatIndex }, seatIndexes) {
+    return seatIndexes.includes(glyphHelpSeatIndex) || strips.some((strip) => seatIndexes.includes(strip.seatIndex));
+}
+
 export function removeStrip(strips, seatIndex) {
     return strips.filter((strip) => strip.seatIndex !== seatIndex);
 }

@@ -102,7 +102,7 @@ function listCoveringSeatIndexes(frame, seats) {
 /**
  * Drawing and hit testing both read this layout.
  *
- * @returns {{ width: number, height: number, dial: object, seats: SeatLayout[] }}
+ * @returns {{ width: number, height: number, dial: object, barCoveringSeatIndexes: number[], seats: SeatLayout[] }}
  */
 export function computeBoardLayout({ width, height }, playerCount) {
     const boardSize = { width, height };
@@ -116,10 +116,12 @@ export function computeBoardLayout({ width, height }, playerCount) {
         const seat = { ...frame, seatIndex, scale, dial: localDial, isMirrored: intersectsCircle(leftEdge, localDial) };
         return { ...seat, strip: computeStripLayout(seat, boardSize) };
     });
+    const barFrame = { x: dial.x, y: barY, width, height: BAR_HEIGHT_DP - SEAT_GAP_DP, rotation: 0 };
     return {
         width,
         height,
         dial,
+        barCoveringSeatIndexes: listCoveringSeatIndexes(barFrame, seats),
         seats: seats.map((seat) => ({ ...seat, coveringSeatIndexes: listCoveringSeatIndexes(seat, seats) }))
     };
 }

@@ -82,17 +82,25 @@ function computeSignBoxes({ height, scale }, lifeBox, dial) {
     };
 }
 
-/** The caption runs under the chips of a narrow seat. Otherwise it grows into the space below the total. */
+/** The caption runs under the chips of a narrow seat. Otherwise it is under the total, as far as the chips allow. */
+function computeCaptionSpan(seatLayout, lifeBox, chipsRight, margin) {
+    const right = seatLayout.width - margin;
+    if (isNarrowSeat(seatLayout)) return { x: seatLayout.width / 2, width: right - margin };
+    const centeredWidth = 2 * Math.min(lifeBox.x - chipsRight, right - lifeBox.x);
+    const minWidth = CAPTION_HEIGHT_DP * seatLayout.scale * CAPTION_ASPECT_RATIO;
+    const width = Math.min(Math.max(centeredWidth, minWidth), right - chipsRight);
+    return { x: clamp(lifeBox.x, chipsRight + width / 2, right - width / 2), width };
+}
+
+/** The caption grows into the space below the total while its text fits. */
 function computeCaptionBox(seatLayout, lifeBox, chipsRight) {
     const { scale } = seatLayout;
     const margin = (SEAT_PADDING_DP * scale) / 2;
-    const createBox = (x, width, height) => ({ x, y: seatLayout.height - margin - height / 2, width, height });
-    const minHeight = CAPTION_HEIGHT_DP * scale;
-    if (isNarrowSeat(seatLayout)) return createBox(seatLayout.width / 2, seatLayout.width - 2 * margin, minHeight);
-
-    const width = 2 * Math.min(lifeBox.x - chipsRight, seatLayout.width - margin - lifeBox.x);
-    const fittedHeight = Math.min((seatLayout.height - lifeBox.height) / 2 - 3 * margin, width / CAPTION_ASPECT_RATIO);
-    return createBox(lifeBox.x, width, clamp(fittedHeight, minHeight, MAX_CAPTION_HEIGHT_DP * scale));
+    const { x, width } = computeCaptionSpan(seatLayout, lifeBox, chipsRight, margin);
+    const freeHeight = isNarrowSeat(seatLayout) ? 0 : (seatLayout.height - lifeBox.height) / 2 - 3 * margin;
+    const maxHeight = clamp(freeHeight, CAPTION_HEIGHT_DP * scale, MAX_CAPTION_HEIGHT_DP * scale);
+    const height = Math.min(maxHeight, width / CAPTION_ASPECT_RATIO);
+    return { x, y: seatLayout.height - margin - height / 2, width, height };
 }
 
 /** Returns the Box of every element of `seat`, in the local coordinates of `seatLayout`. */

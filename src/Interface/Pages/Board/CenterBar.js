@@ -3,17 +3,20 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import styles from './style';
-import { useManagers } from 'App/AppContext';
+import { useManagers, useManagerState } from 'App/AppContext';
 import { BAR_HEIGHT_DP } from 'Domain/Gestures/Layout/boardLayout';
+import { hasPanel } from 'Domain/Gestures/strips';
 import { Icon } from 'Interface/Components';
 import { Touchable } from 'Interface/Primitives';
 import { ModeChip, QueuePill } from 'Interface/Widgets';
 
-/** The ordinary buttons on both sides of the dial. */
-export function CenterBar({ dial }) {
+/** The ordinary buttons on both sides of the dial. They are hidden while they would overlap a seat's panel. */
+export function CenterBar({ layout: { dial, barCoveringSeatIndexes } }) {
     const { t } = useTranslation();
     const { navigation } = useManagers();
+    const isCovered = useManagerState('board', (state) => hasPanel(state, barCoveringSeatIndexes));
     const sideStyle = { top: dial.y - BAR_HEIGHT_DP / 2, width: dial.x - dial.touchRadius };
+    if (isCovered) return null;
 
     return (
         <>

@@ -16,7 +16,7 @@ export function Board() {
         <View style={[styles.page, safeAreaStyle]}>
             <View testID='board-area' onLayout={handleLayout} style={styles.boardArea}>
                 {layout && <TouchSurface layout={layout} />}
-                {layout && <CenterBar dial={layout.dial} />}
+                {layout && <CenterBar layout={layout} />}
             </View>
             <FirstRunBar />
             <VoiceToast />

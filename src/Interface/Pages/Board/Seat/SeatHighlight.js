@@ -2,6 +2,7 @@ import { View } from 'react-native';
 
 import styles from './style';
 import { useManagerState } from 'App/AppContext';
+import { hasPanel } from 'Domain/Gestures/strips';
 
 function isHalfPressed(pointers, seatIndex, sign) {
     return pointers.some(
@@ -23,10 +24,6 @@ function isDragEndpoint({ pointers, strips }, seatIndex) {
 
 function hasStroke(pointers, seatIndex) {
     return pointers.some((pointer) => pointer.phase === 'stroke' && pointer.seatIndex === seatIndex);
-}
-
-function hasPanel({ strips, glyphHelpSeatIndex }, seatIndexes) {
-    return seatIndexes.includes(glyphHelpSeatIndex) || strips.some((strip) => seatIndexes.includes(strip.seatIndex));
 }
 
 /** Tints a pressed half or a covered seat. The border marks the monarch, the first player and both ends of a drag. */
