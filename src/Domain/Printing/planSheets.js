@@ -10,7 +10,7 @@ const DOUBLE_FACED_LAYOUTS = ['transform', 'modal_dfc', 'reversible_card', 'doub
  * @property {import('Domain/Cards/types').ImageSource | null} source
  * @property {string | null} artist Null when no published artwork is shown.
  * @property {boolean} isCustom
- * @property {boolean} hasEmblem True when a card type symbol takes the place of the art.
+ * @property {boolean} hasTypeIcon True when a card type symbol replaces the art.
  * @property {boolean} isTextFallback True when the sheet is text because its image is unavailable.
  */
 
@@ -46,11 +46,11 @@ export function planCardSheets(card, content, { isLargeText }) {
             source: null,
             artist: null,
             isCustom,
-            hasEmblem: false,
+            hasTypeIcon: false,
             isTextFallback: false
         };
         if (content.part === 'text') return textSheet;
-        if (!images) return isCustom ? { ...textSheet, hasEmblem: true } : createTextFallback(textSheet);
+        if (!images) return isCustom ? { ...textSheet, hasTypeIcon: true } : createTextFallback(textSheet);
 
         const artSource = artwork.isUser ? images.normal : images.art;
         const artSheet = { ...textSheet, source: artSource, artist: artwork.isUser ? null : artwork.artist };

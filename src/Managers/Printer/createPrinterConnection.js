@@ -7,7 +7,7 @@ import { STATUS_ERROR_CODES } from 'Domain/Printing/printerErrors';
 /** A printer serves one phone at a time. Bluetooth is kept longer, because reconnecting takes seconds. */
 const IDLE_TIMEOUTS_MS = { wifi: 15000, ble: 60000 };
 
-/** Holds at most one printer session: opens it on demand, replaces a dead one and closes an idle one. */
+/** Holds at most one printer session: opens it on demand, replaces an unresponsive one and closes an idle one. */
 export function createPrinterConnection({ adapters, getDeviceState, onConnecting }) {
     const { clock, permissions, printerTransports } = adapters;
     const limit = pLimit(1);
@@ -63,8 +63,8 @@ export function createPrinterConnection({ adapters, getDeviceState, onConnecting
                 return await prepareSession(session);
             } catch (error) {
                 // A printer that was switched off or left the network raises no event, so a new link is tried.
-                const isLinkDead = session?.link.getStatus() === 'closed';
-                if (!isLinkDead) throw error;
+                const isLinkClosed = session?.link.getStatus() === 'closed';
+                if (!isLinkClosed) throw error;
             }
         }
         return prepareSession(await openSession(printer, { canPrompt }));

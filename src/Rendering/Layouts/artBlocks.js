@@ -31,8 +31,8 @@ export function layoutArtWindow(image, width, blockHeight) {
     return stackBlocks([{ height, shapes: [picture] }, createRule(width, RULE_WIDTH)]);
 }
 
-/** The card type's symbol in a disc on a hatched ground, for a card without art. */
-export function layoutEmblem(fontSet, typeLine, width, blockHeight) {
+/** The card type's symbol in a disc on a hatched background, for a card without art. */
+export function layoutTypeIcon(fontSet, typeLine, width, blockHeight) {
     const height = blockHeight - RULE_WIDTH;
     const icon = TYPE_ICONS.find(([pattern]) => pattern.test(typeLine))?.[1] ?? DEFAULT_ICON;
     const diameter = Math.round(Math.min(width, height) * 0.8);

@@ -52,7 +52,8 @@ function layoutFoldLine(width) {
  * folded flap covers the face and leaves the label in view. On a cutter, the blank offset is part of the flap.
  */
 export function layoutIdentity(context, { face, flapLabel }) {
-    if (flapLabel === null) return layoutTypesetCard(context, { faces: [face], isCustom: true, hasEmblem: true }, null);
+    if (flapLabel === null)
+        return layoutTypesetCard(context, { faces: [face], isCustom: true, hasTypeIcon: true }, null);
 
     const { format, fontSet } = context;
     const { width } = getFrameSize(format);

@@ -1,4 +1,4 @@
-import { layoutArtWindow, layoutEmblem } from './artBlocks';
+import { layoutArtWindow, layoutTypeIcon } from './artBlocks';
 import { layoutFooter, layoutRules, layoutTitle, layoutTypeLine } from './faceBlocks';
 import { addFrame, createPiece, getFrameSize } from './frame';
 import { createRule, createSpacer, padBlock, stackBlocks, sumHeights } from './shapes';
@@ -52,14 +52,14 @@ function layoutPages({ format, fontSet }, sheet, image, rulesSize) {
     const artHeight = Math.round(Math.max(minArtHeight, Math.min(freeHeight, width * ART_HEIGHT.max)));
     let art = createSpacer(0);
     if (image) art = layoutArtWindow(image, width, artHeight);
-    else if (sheet.hasEmblem) art = layoutEmblem(fontSet, faces[0].typeLine, width, artHeight);
+    else if (sheet.hasTypeIcon) art = layoutTypeIcon(fontSet, faces[0].typeLine, width, artHeight);
 
     const blocks = [title, art, ...body, footer];
-    const isSpacious = freeHeight >= (art.height > 0 ? width * ART_HEIGHT.preferred : 0);
-    if (!format.cut) return { pages: [blocks], isSpacious };
+    const fitsOneCard = freeHeight >= (art.height > 0 ? width * ART_HEIGHT.preferred : 0);
+    if (!format.cut) return { pages: [blocks], fitsOneCard };
 
     const heading = layoutTypeLine(fontSet, i18n.t('prints.continued', { name: faces[0].name }), width);
-    return { pages: paginateBlocks(blocks, height, padBlock(heading, { top: 6 })), isSpacious };
+    return { pages: paginateBlocks(blocks, height, padBlock(heading, { top: 6 })), fitsOneCard };
 }
 
 /**
@@ -69,18 +69,18 @@ function layoutPages({ format, fontSet }, sheet, image, rulesSize) {
 function selectPages(context, sheet, image) {
     const candidates = [];
     for (const rulesSize of context.format.cut ? CUT_RULES_SIZES : ROLL_RULES_SIZES) {
-        const { pages, isSpacious } = layoutPages(context, sheet, image, rulesSize);
-        if (isSpacious && candidates.length === 0) return pages;
+        const { pages, fitsOneCard } = layoutPages(context, sheet, image, rulesSize);
+        if (fitsOneCard && candidates.length === 0) return pages;
         if (rulesSize <= Math.min(...ROLL_RULES_SIZES)) candidates.push(pages);
     }
     return candidates.reduce((best, pages) => (pages.length < best.length ? pages : best));
 }
 
-/** Lays out a card as a frame with typeset text, and with `image` or an emblem as its art. */
+/** Lays out a card as a frame with typeset text, and with `image` or a type icon as its art. */
 export function layoutTypesetCard(context, sheet, image) {
     const { format } = context;
     const frame = getFrameSize(format);
-    const isCardSized = format.cut || image || sheet.hasEmblem;
+    const isCardSized = format.cut || image || sheet.hasTypeIcon;
     const minHeight = isCardSized ? frame.height : Math.round(frame.width * MIN_TEXT_CARD_HEIGHT);
     const pages = selectPages(context, sheet, image);
 

@@ -50,10 +50,10 @@ it('reports a card without an image as a text fallback', () => {
     expect(sheets).toMatchObject([{ type: 'typeset', isTextFallback: true }]);
 });
 
-it('gives a custom token without a photo an emblem', () => {
+it('gives a custom token without a photo a type icon', () => {
     const sheets = planSheets({ artworks: [], card: { kind: 'custom' } });
 
-    expect(sheets).toMatchObject([{ hasEmblem: true, isTextFallback: false }]);
+    expect(sheets).toMatchObject([{ hasTypeIcon: true, isTextFallback: false }]);
 });
 
 it("typesets a custom token around the player's photo, without a credit", () => {
