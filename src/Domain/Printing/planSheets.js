@@ -37,6 +37,8 @@ export function createTextFallback(sheet) {
 export function planCardSheets(card, content, { isLargeText }) {
     const artwork = findArtwork(card, content);
     const isCustom = card.kind === 'custom';
+    // The image of a flip token, such as a Role, also shows another token.
+    const isTypeset = isLargeText || artwork?.isUser || (card.kind === 'token' && card.layout === 'flip');
 
     return groupFacesBySide(card, artwork).map((faces, sideIndex) => {
         const images = artwork?.images[sideIndex];
@@ -55,7 +57,7 @@ export function planCardSheets(card, content, { isLargeText }) {
         const artSource = artwork.isUser ? images.normal : images.art;
         const artSheet = { ...textSheet, source: artSource, artist: artwork.isUser ? null : artwork.artist };
         if (content.part === 'art' && artSource) return { ...artSheet, type: 'art' };
-        if (content.part === 'whole' && (isLargeText || artwork.isUser)) return artSource ? artSheet : textSheet;
+        if (content.part === 'whole' && isTypeset) return artSource ? artSheet : textSheet;
         return { ...artSheet, type: 'cardImage', source: images.normal };
     });
 }

@@ -32,6 +32,10 @@ it('typesets the card around its illustration with Large text', () => {
     expect(planSheets({ isLargeText: true })).toMatchObject([{ type: 'typeset', source: 'first-art' }]);
 });
 
+it('typesets a token that shares its image with another token', () => {
+    expect(planSheets({ card: { kind: 'token', layout: 'flip' } })).toMatchObject([{ type: 'typeset' }]);
+});
+
 it('plans one sheet per side of a double-faced card', () => {
     const artworks = [createArtwork('first', { images: [createImages('front'), createImages('back')] })];
 

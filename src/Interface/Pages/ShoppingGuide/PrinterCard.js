@@ -9,6 +9,7 @@ import { PRINTER_PROFILES } from 'Domain/Printing/profiles';
 import { Icon, Panel, Text } from 'Interface/Components';
 
 const TRANSPORT_ICONS = { wifi: Wifi, ble: Bluetooth };
+const MAX_FACT_FONT_SCALE = 1.2;
 
 /** One recommended printer. `transport` is the link that its stated time per card assumes. */
 export function PrinterCard({ profileId, transport, palette }) {
@@ -42,10 +43,15 @@ export function PrinterCard({ profileId, transport, palette }) {
             <View style={styles.facts}>
                 {Object.entries(facts).map(([name, value]) => (
                     <View key={name} accessible style={styles.fact}>
-                        <Text variant='numeral' isCentered>
+                        <Text variant='numeral' isCentered maxFontSizeMultiplier={MAX_FACT_FONT_SCALE}>
                             {value}
                         </Text>
-                        <Text variant='caption' color='textSecondary' isCentered>
+                        <Text
+                            variant='caption'
+                            color='textSecondary'
+                            isCentered
+                            maxFontSizeMultiplier={MAX_FACT_FONT_SCALE}
+                        >
                             {t(`shopping.facts.${name}`)}
                         </Text>
                     </View>
