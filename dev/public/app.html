@@ -29,6 +29,11 @@
             [data-testid='drag-handle'] {
                 touch-action: none !important;
             }
+            /* A covered page keeps its layout, as on a phone. Under display: none, FlashList mounts every item. */
+            [aria-hidden='true'][style*='display: none'] {
+                display: flex !important;
+                visibility: hidden;
+            }
         </style>
     </head>
     <body>

@@ -5,7 +5,7 @@ const ACTION_TIMEOUT_MS = 30000;
 const LOAD_TIMEOUT_MS = 90000;
 
 /**
- * Opens a fresh install of the app. `errors` collects uncaught exceptions.
+ * Opens a fresh install of the app. `errors` collects uncaught exceptions and console errors, such as React's warnings.
  *
  * @param {{ device?: keyof devices, scale?: number, reducedMotion?: 'reduce' }} options
  */
@@ -22,6 +22,10 @@ export async function openPreview(browser, previewUrl, { device = 'phone', scale
     const page = await context.newPage();
     const errors = [];
     page.on('pageerror', (error) => errors.push(error.stack));
+    page.on('console', (message) => {
+        // The browser's own messages, such as that of a refused request, have no arguments.
+        if (message.type() === 'error' && message.args().length > 0) errors.push(message.text());
+    });
 
     /** Loads the page again, which keeps only what the app has stored. */
     async function restartApp() {

@@ -29,9 +29,9 @@ export function NewGame({ initialSetup, onClose }) {
             <Section title={t('game.newGame.players')}>
                 <SegmentedControl
                     label={t('game.newGame.players')}
-                    options={PLAYER_COUNTS.map((count) => ({
+                    options={PLAYER_COUNTS.filter((count) => count <= maxPlayerCount).map((count) => ({
                         ...createOption(count),
-                        isDisabled: count < getMinPlayerCount(setup.mode) || count > maxPlayerCount
+                        isDisabled: count < getMinPlayerCount(setup.mode)
                     }))}
                     value={setup.playerCount}
                     onChange={(playerCount) => updateSetup({ playerCount })}

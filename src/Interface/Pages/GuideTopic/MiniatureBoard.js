@@ -22,10 +22,10 @@ const SEATS = [
 
 function DamageStrip() {
     return (
-        <G transform='translate(172 100)'>
-            <Rect width={138} height={56} rx={10} fill={seatColors[ATTACKER_SEAT_INDEX].middle} />
+        <G transform='translate(172 92)'>
+            <Rect width={138} height={72} rx={10} fill={seatColors[ATTACKER_SEAT_INDEX].middle} />
             {STRIP_AMOUNTS.map((amount, index) => (
-                <SvgText key={amount} x={20 + index * 23.5} y={24} fontSize={18} {...NUMERAL_PROPS}>
+                <SvgText key={amount} x={20 + index * 23.5} y={30} fontSize={18} {...NUMERAL_PROPS}>
                     {amount}
                 </SvgText>
             ))}

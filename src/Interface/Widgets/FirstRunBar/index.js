@@ -24,17 +24,24 @@ export function FirstRunBar() {
     const { navigation, onboarding } = useManagers();
     const topic = useManagerState('onboarding', getHintTopic);
     const update = useManagerState('catalog', (state) => state.update);
+    const hasVoiceToast = useManagerState('voice', (state) => state.isRecognizing || Boolean(state.toast));
+    const isVoiceOff = useManagerState('microphoneAccess', ({ status }) => ['blocked', 'unavailable'].includes(status));
     const { steps, doneCount, hasReminder } = useSetupSteps();
     if (!topic && !hasReminder) return null;
 
     const progressLabel = update
         ? describeUpdate(update, t)
         : t('onboarding.progress', { doneCount, stepCount: steps.length });
+    const hintName = topic === 'printing' && isVoiceOff ? 'typing' : topic;
     const openChecklist = () => navigation.openOverlay('SetupChecklist');
     const openTopic = () => navigation.openPage('GuideTopic', { topic });
 
     return (
-        <View testID='first-run-bar' style={styles.bar}>
+        <View
+            testID='first-run-bar'
+            aria-hidden={hasVoiceToast}
+            style={[styles.bar, hasVoiceToast && styles.hiddenBar]}
+        >
             <Touchable onPress={topic ? openTopic : openChecklist} style={styles.hint}>
                 <Icon icon={Lightbulb} size={20} color='warning' />
                 <Text
@@ -43,7 +50,7 @@ export function FirstRunBar() {
                     maxFontSizeMultiplier={MAX_FONT_SCALE}
                     style={styles.hintText}
                 >
-                    {topic ? t(`onboarding.hints.${topic}`) : t('onboarding.reminder')}
+                    {topic ? t(`onboarding.hints.${hintName}`) : t('onboarding.reminder')}
                 </Text>
             </Touchable>
             {hasReminder ? (

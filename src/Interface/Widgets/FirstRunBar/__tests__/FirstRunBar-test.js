@@ -13,3 +13,24 @@ it('shows the combined progress of the card data download and import', async () 
 
     expect(screen.getByRole('button', { name: 'Cards 75%' })).toBeOnTheScreen();
 });
+
+it('teaches typing instead of speaking when the microphone is blocked', async () => {
+    const app = await createTestApp();
+    app.managers.onboarding.recordGesture('lifeTap');
+    app.managers.onboarding.recordGesture('stripCommit');
+    app.adapters.permissions.setPermission('microphone', 'blocked');
+    await app.managers.microphoneAccess.requestPermission();
+
+    renderInApp(<FirstRunBar />, app);
+
+    expect(screen.getByText('Tap the microphone and type “treasure”.')).toBeOnTheScreen();
+});
+
+it('is hidden while the voice toast covers it', async () => {
+    const app = await createTestApp();
+    await app.managers.voice.submitText('treasure');
+
+    renderInApp(<FirstRunBar />, app);
+
+    expect(screen.getByTestId('first-run-bar', { includeHiddenElements: true })).not.toBeVisible();
+});
