@@ -1,4 +1,5 @@
 import Mic from 'lucide-react-native/icons/mic';
+import MicOff from 'lucide-react-native/icons/mic-off';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -35,6 +36,7 @@ export function Microphone({ dial }) {
     const { t } = useTranslation();
     const { board } = useManagers();
     const isListening = useManagerState('voice', (state) => state.isListening);
+    const isDisabled = useManagerState('microphoneAccess', ({ status }) => ['blocked', 'unavailable'].includes(status));
 
     return (
         <>
@@ -51,7 +53,7 @@ export function Microphone({ dial }) {
                 ]}
             >
                 {!isListening && <AccentGradient />}
-                <Icon icon={Mic} size={dial.microphoneRadius * 0.92} color='textOnAccent' />
+                <Icon icon={isDisabled ? MicOff : Mic} size={dial.microphoneRadius * 0.92} color='textOnAccent' />
             </View>
         </>
     );

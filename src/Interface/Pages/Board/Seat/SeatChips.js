@@ -74,7 +74,7 @@ export function SeatChips({ seatIndex, seat, contentLayout }) {
             {overflow && (
                 <View
                     {...getButtonProps(
-                        t('board.overflowLabel', { seatNumber, hiddenCount: overflow.hiddenCount }),
+                        t('board.overflowLabel', { seatNumber, count: overflow.hiddenCount }),
                         openSeatDetail
                     )}
                     style={[styles.chip, styles.overflowChip, getBoxStyle(overflow)]}
