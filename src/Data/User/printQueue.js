@@ -52,7 +52,8 @@ export function openQueueStorage(userStorage) {
     /** Saves `queue` after jobs were added, moved or removed. Resolves false on failure. */
     async function saveQueue(queue) {
         storedJobCount = queue.jobs.length;
-        const results = await Promise.all([jobsDocument.saveData(queue.jobs), writeProgress(queue)]);
+        const jobs = queue.jobs.filter((job) => !job.isCancelled);
+        const results = await Promise.all([jobsDocument.saveData(jobs), writeProgress(queue)]);
         return results.every(Boolean);
     }
 

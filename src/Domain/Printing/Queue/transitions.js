@@ -48,12 +48,19 @@ export function moveJob(queue, jobId, targetIndex) {
     return { ...queue, jobs };
 }
 
+/** A printing job cannot be stopped, so a matching one stays, marked as cancelled. */
+function cancelJobs(jobs, isMatch) {
+    return jobs
+        .filter((job) => job.status === 'printing' || !isMatch(job))
+        .map((job) => (isMatch(job) ? { ...job, isCancelled: true } : job));
+}
+
 /**
  * Removes the unprinted jobs that satisfy `isMatch`, except a printing job. A pause caused by a failure or a
  * restart ends with the last job; the player's own pause does not.
  */
 export function removeJobs(queue, isMatch) {
-    const jobs = queue.jobs.filter((job) => job.status === 'printing' || !isMatch(job));
+    const jobs = cancelJobs(queue.jobs, isMatch);
     const hasFailed = queue.errorCode !== null || queue.jobs.some((job) => job.status === 'failed');
     const isPauseObsolete = jobs.length === 0 && (queue.isRestored || hasFailed);
     return pruneRequestTotals({ ...queue, ...(isPauseObsolete && RUNNING_STATE), jobs });
@@ -65,7 +72,7 @@ export function removeDoneJobs(queue, isMatch) {
 
 /** Removes every job but a printing one, and ends any pause. */
 export function clearQueue(queue) {
-    return { ...EMPTY_QUEUE, jobs: queue.jobs.filter((job) => job.status === 'printing') };
+    return { ...EMPTY_QUEUE, jobs: cancelJobs(queue.jobs, () => true) };
 }
 
 export function pauseQueue(queue) {
@@ -89,7 +96,8 @@ export function startFirstJob(queue, isTextFallback = false) {
 }
 
 export function failFirstJob(queue, errorCode) {
-    return { ...updateJob(queue, queue.jobs[0].id, { status: 'failed' }), isPaused: true, errorCode };
+    const failedQueue = { ...updateJob(queue, queue.jobs[0].id, { status: 'failed' }), isPaused: true, errorCode };
+    return removeJobs(failedQueue, (job) => job.isCancelled);
 }
 
 /** Drops an error that a ready printer has made obsolete. The queue stays paused. */

@@ -13,6 +13,7 @@
  * @property {string} title
  * @property {import('Domain/Cards/types').ImageSource | null} thumbnail
  * @property {import('Domain/Printing/types').PrintContent | null} content Null once a secret job is done.
+ * @property {boolean} [isCancelled] Set on a job that is removed while it prints. It is not stored or retried.
  * @property {boolean} isSecret
  * @property {boolean} isTextFallback True when the image was unavailable at the last attempt to get it.
  * @property {number} createdAt Milliseconds since the Unix epoch.

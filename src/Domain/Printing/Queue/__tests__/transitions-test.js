@@ -88,6 +88,12 @@ describe('removeJobs', () => {
         expect(getJobIds(removeJobs(printingQueue, () => true))).toEqual(['booster-0']);
     });
 
+    it('drops a removed printing job when it then fails', () => {
+        const queue = removeJobs(printingQueue, (job) => job.id === 'booster-0');
+
+        expect(getJobIds(failFirstJob(queue, 'paperOut'))).toEqual(['booster-1', 'booster-2']);
+    });
+
     it('ends the pause of a failure with the last job', () => {
         expect(removeJobs(failedQueue, () => true)).toMatchObject({ isPaused: false, errorCode: null });
     });
