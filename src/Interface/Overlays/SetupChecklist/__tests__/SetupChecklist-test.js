@@ -19,5 +19,5 @@ it('does not offer to hide a reminder that is already hidden', async () => {
 
     renderInApp(<SetupChecklist onClose={jest.fn()} />, app);
 
-    expect(screen.queryByText('Don’t remind me')).not.toBeOnTheScreen();
+    expect(screen.queryByText('Skip set-up')).not.toBeOnTheScreen();
 });

@@ -125,11 +125,11 @@ it('closes the seat detail when its seat is removed', () => {
     expect(board.getOpenScreenNames()).toEqual([]);
 });
 
-it('disables 7 and 8 players in the new-game overlay on a phone', () => {
+it('offers at most 6 players in the new-game overlay on a phone', () => {
     act(() => board.managers.board.performGesture({ type: 'threeFingerSwipe' }));
 
-    expect(screen.getByRole('radio', { name: '7' })).toBeDisabled();
-    expect(screen.getByRole('radio', { name: '8' })).toBeDisabled();
+    expect(screen.getByRole('radio', { name: '6' })).toBeEnabled();
+    expect(screen.queryByRole('radio', { name: /^[78]$/ })).not.toBeOnTheScreen();
 });
 
 it('keeps the screen on until the board is unmounted', () => {
