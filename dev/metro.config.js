@@ -1,4 +1,5 @@
 const { mergeConfig } = require('@react-native/metro-config');
+const { availableParallelism } = require('node:os');
 
 const phoneConfig = require('../metro.config');
 
@@ -14,6 +15,7 @@ function resolveBrowserModule(context, moduleName, platform) {
 }
 
 module.exports = mergeConfig(phoneConfig, {
+    maxWorkers: availableParallelism(),
     watchFolders: [phoneConfig.projectRoot],
     reporter: { update: ({ type, error }) => type === 'bundling_error' && console.error(error.message) },
     resolver: {
