@@ -3,6 +3,7 @@ import { AppRegistry } from 'react-native';
 import { createPreviewEnvironment } from './createPreviewEnvironment';
 import { PreviewSafeArea } from './PreviewSafeArea';
 import { seedPairedPrinter } from './printerSimulator/seedPairedPrinter';
+import { suppressEmulatedMouseEvents } from './suppressEmulatedMouseEvents';
 import { App } from '../App';
 import { name as appName } from '../app.json';
 import { startApp } from 'App/startApp';
@@ -26,5 +27,6 @@ function PreviewRoot() {
     );
 }
 
+suppressEmulatedMouseEvents();
 AppRegistry.registerComponent(appName, () => PreviewRoot);
 AppRegistry.runApplication(appName, { rootTag: document.getElementById('root') });
