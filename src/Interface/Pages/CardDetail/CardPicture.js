@@ -16,7 +16,7 @@ const TABLET_HEIGHT_FRACTION = 0.58;
 const PHONE_PREVIEW_WIDTH = 264;
 const TABLET_PREVIEW_WIDTH = 400;
 
-/** Every printed side in one row, at one height. A sideways image is turned upright. */
+/** Every printed side in one row, at one height. A sideways image is rotated upright. */
 function CardSides({ card, printing, maxWidth, onPress }) {
     const { t } = useTranslation();
     const isTablet = useManagerState('navigation', (state) => state.isTablet);
@@ -26,8 +26,8 @@ function CardSides({ card, printing, maxWidth, onPress }) {
     const { uri, hasFailed } = useCachedImage(sources[0]);
 
     // The drawing that stands in for an image is always upright.
-    const sides = sources.map((source, index) => ({ source, isTurned: Boolean(uri) && isSideways(card, index) }));
-    const getAspectRatio = ({ isTurned }) => (isTurned ? 1 / CARD_ASPECT_RATIO : CARD_ASPECT_RATIO);
+    const sides = sources.map((source, index) => ({ source, isRotated: Boolean(uri) && isSideways(card, index) }));
+    const getAspectRatio = ({ isRotated }) => (isRotated ? 1 / CARD_ASPECT_RATIO : CARD_ASPECT_RATIO);
     const rowAspectRatio = sides.reduce((sum, side) => sum + getAspectRatio(side), 0);
     const height = Math.min(maxHeight, (maxWidth - SIDE_GAP * (sides.length - 1)) / rowAspectRatio);
 
@@ -39,8 +39,8 @@ function CardSides({ card, printing, maxWidth, onPress }) {
                         <CardImage
                             source={side.source}
                             face={card.faces[index]}
-                            width={side.isTurned ? height : height * CARD_ASPECT_RATIO}
-                            style={side.isTurned && styles.turnedImage}
+                            width={side.isRotated ? height : height * CARD_ASPECT_RATIO}
+                            style={side.isRotated && styles.rotatedImage}
                         />
                     </View>
                 ))}

@@ -22,6 +22,6 @@ export default StyleSheet.create({
     picture: { gap: 10 },
     sides: { flexDirection: 'row', alignSelf: 'center', gap: SIDE_GAP },
     side: { alignItems: 'center', justifyContent: 'center' },
-    turnedImage: { transform: [{ rotate: '90deg' }] },
+    rotatedImage: { transform: [{ rotate: '90deg' }] },
     strip: { gap: 12, paddingBottom: 4 }
 });
