@@ -40,6 +40,11 @@
         <div id="root"></div>
         <script src="/canvaskit/canvaskit.js"></script>
         <script type="module">
+            // A browser follows a touch with a click, which would close the overlay that the touch has just opened.
+            window.addEventListener('touchend', (event) => {
+                if (event.cancelable && event.target.closest('[data-testid=board]')) event.preventDefault();
+            });
+
             // React Native Skia reads the global CanvasKit when its module is evaluated.
             window.CanvasKit = await CanvasKitInit({ locateFile: (fileName) => `/canvaskit/${fileName}` });
             await Promise.all([...document.fonts].map((font) => font.load()));
