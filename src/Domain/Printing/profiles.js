@@ -66,7 +66,7 @@ export const CUT_SIZES = {
     sleeve: { widthMm: 66, lengthMm: 91 }
 };
 
-export const DEFAULT_CUTTER_OFFSET_MM = 9.5;
+const DEFAULT_CUTTER_OFFSET_MM = 9.5;
 export const MAX_CUTTER_OFFSET_MM = 25;
 
 /**
