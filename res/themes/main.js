@@ -50,6 +50,13 @@ export const fonts = {
 
 export const radii = { button: 8, panel: 16, seat: 26, pill: 999 };
 
-export const sizes = { pagePadding: 24, touchTarget: 44, control: 50, maxTextWidth: 640, maxFontScale: 1.6 };
+export const sizes = {
+    pagePadding: 24,
+    touchTarget: 44,
+    control: 50,
+    header: 60,
+    maxTextWidth: 640,
+    maxFontScale: 1.6
+};
 
 export const durations = { fast: 150, normal: 220 };

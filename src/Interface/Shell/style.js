@@ -10,7 +10,7 @@ export default StyleSheet.create({
         left: 16,
         right: 16,
         alignItems: 'center',
-        paddingTop: 8,
+        paddingTop: sizes.header,
         pointerEvents: 'box-none'
     },
     notice: { width: '100%', maxWidth: 480 }
