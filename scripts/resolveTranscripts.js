@@ -1,11 +1,14 @@
 // Prints what the app would do for each {"hypotheses": […]} line of the input file, as one JSON line each.
 import { closest as findClosestText } from 'fastest-levenshtein';
+import * as v from 'valibot';
 
 import { openBulkCatalog } from './openBulkCatalog';
 import { readJsonLines } from './readJsonLines';
 import { parseCommand } from 'Domain/Voice/parseCommand';
 import { buildVocabulary } from 'Domain/Voice/vocabulary';
 import { runAllSteps } from 'test/runAllSteps';
+
+const transcriptSchema = v.object({ hypotheses: v.array(v.string()) });
 
 /** Returns the face of `card` whose name is nearest to `spokenText`. */
 function describeCandidate({ faces }, spokenText) {
@@ -27,7 +30,7 @@ async function resolveHypotheses(hypotheses, catalog, vocabulary) {
 }
 
 async function resolveTranscripts(bulkFilePath, transcriptsPath) {
-    const rows = readJsonLines(transcriptsPath);
+    const rows = readJsonLines(transcriptsPath, transcriptSchema);
     const { catalog } = await openBulkCatalog(bulkFilePath);
     const vocabulary = runAllSteps(buildVocabulary(catalog.getNameIndex(), catalog.store.getState().tokens));
     for (const { hypotheses } of rows) {
@@ -39,4 +42,7 @@ if (process.argv.length !== 4) {
     console.error('Usage: npm run -s resolve-transcripts -- <default-cards.jsonl.gz> <transcripts.jsonl>');
     process.exit(2);
 }
-resolveTranscripts(...process.argv.slice(2));
+resolveTranscripts(...process.argv.slice(2)).catch((error) => {
+    console.error(error.message);
+    process.exitCode = 1;
+});
