@@ -6,7 +6,6 @@ import { SLIDE_STEP_DP } from 'Domain/Gestures/Pointers/slide';
 import { createArcPath, createLinePath } from 'test/touchPaths';
 
 const GLYPH_SIZE_DP = 100;
-const FLING_REST_MS = 150;
 
 export function findSeatPart(app, seatNumber, partName) {
     return app.page.getByTestId(`seat-${seatNumber}-${partName}`);
@@ -126,8 +125,7 @@ export async function swipeBoard(app, fingerCount) {
         await app.touch.pressPoints(points);
         for (const offset of [40, 160]) await app.touch.movePoints(shiftPoints(offset));
     });
-    // Chromium treats a release in motion as a fling, and then drops the next click.
-    await app.page.waitForTimeout(FLING_REST_MS);
+    await app.touch.preventFling();
     await app.touch.releasePoints();
 }
 

@@ -1,3 +1,5 @@
+const FLING_PREVENTION_DELAY_MS = 150;
+
 /** Sends real touch events to `page` through the DevTools protocol. A point is `{ x, y }` in dp. */
 export async function createTouchScreen(page) {
     const session = await page.context().newCDPSession(page);
@@ -30,6 +32,9 @@ export async function createTouchScreen(page) {
     /** Sends both events without a round trip between them, so that a slow machine does not turn a tap into a hold. */
     const tapPoints = (points) => Promise.all([pressPoints(points), releasePoints()]);
 
+    /** Chromium treats a finger that lifts in motion as a fling, and then sends no click for the next tap. */
+    const preventFling = () => page.waitForTimeout(FLING_PREVENTION_DELAY_MS);
+
     async function drawPath([startPoint, ...nextPoints]) {
         await pressPoints([startPoint]);
         for (const point of nextPoints) await movePoints([point]);
@@ -45,10 +50,11 @@ export async function createTouchScreen(page) {
                 startPoints.map(({ x, y }) => ({ x: x + offset.x * fraction, y: y + offset.y * fraction }))
             );
         }
+        await preventFling();
         await releasePoints();
     }
 
-    return { pressPoints, movePoints, releasePoints, cancelPoints, tapPoints, drawPath, swipePoints };
+    return { pressPoints, movePoints, releasePoints, cancelPoints, tapPoints, preventFling, drawPath, swipePoints };
 }
 
 export async function getCenterPoint(locator) {

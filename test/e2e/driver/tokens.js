@@ -2,9 +2,6 @@ import sharp from 'sharp';
 
 import { getCenterPoint } from './createTouchScreen';
 
-// Chromium treats a finger that lifts in motion as a fling, and then sends no click for the next tap.
-const FLING_PREVENTION_DELAY_MS = 150;
-
 const PHOTO_SVG = `<svg xmlns="http://www.w3.org/2000/svg" width="2400" height="1800" viewBox="0 0 400 300">
     <linearGradient id="sky" x2="0" y2="1"><stop stop-color="#5AA9F0"/><stop offset="1" stop-color="#FFE3B8"/></linearGradient>
     <rect width="400" height="300" fill="url(#sky)"/><circle cx="255" cy="90" r="34" fill="#FFF8E0"/>
@@ -41,7 +38,7 @@ async function dragElement(app, locator, endPoint) {
     for (const fraction of [0.1, 0.15, 0.5, 1]) {
         await app.touch.movePoints([{ x: x + (endPoint.x - x) * fraction, y: y + (endPoint.y - y) * fraction }]);
     }
-    await app.page.waitForTimeout(FLING_PREVENTION_DELAY_MS);
+    await app.touch.preventFling();
 }
 
 /** Swipes to the artwork at the one-based `number`, which must be the next one. */
