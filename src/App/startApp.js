@@ -1,5 +1,6 @@
 import { createManagers } from './createManagers';
 import { DOWNLOAD_DIRECTORY, USER_DIRECTORY } from 'Constants/storage';
+import { getGlyphTemplates } from 'Domain/Gestures/Glyphs/glyphTemplates';
 
 /** These load after the settings, which the game reads, and before the print queue, which reads the printer. */
 const CONCURRENTLY_LOADED_MANAGERS = [
@@ -39,5 +40,7 @@ export async function startApp(adapters) {
 
 /** The work that runs after the board has drawn. It does not reject. */
 export function finishStartup({ catalog, images, copyCamera }) {
+    // Builds the templates now, so that the first glyph does not wait for them.
+    getGlyphTemplates();
     return Promise.all([catalog.loadState(), images.loadState(), copyCamera.removeOrphanedPhotos()]);
 }

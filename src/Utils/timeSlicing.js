@@ -1,7 +1,7 @@
 import { throwIfCancelled } from './cancellation';
 
-// A step takes up to about 4 ms, so this keeps a slice within one 16 ms frame.
-const SLICE_DURATION_MS = 12;
+// A step takes up to about 8 ms, so this keeps a slice within one 16 ms frame.
+const SLICE_DURATION_MS = 8;
 const ITEMS_PER_STEP = 512;
 
 /**

@@ -73,7 +73,7 @@ function parseStretchedPaths(pointListsByName = {}) {
 }
 
 /** Returns every template as `{ glyph, samples }`. `glyph` is null for a rejected shape. */
-export function buildTemplates() {
+function buildTemplates() {
     const createTemplates = (glyph, paths) => paths.map((points) => ({ glyph, samples: sampleStroke(points) }));
     const circles = [createArc(0.92), createArc(1.12), createArc(1.25, 44)].flatMap(stretchPath);
     const spirals = SPIRAL_TURN_COUNTS.flatMap((turnCount) =>
@@ -88,4 +88,12 @@ export function buildTemplates() {
         ...createTemplates('rads', spirals),
         ...createTemplates(null, parseStretchedPaths(REJECTED_PATHS))
     ];
+}
+
+let templates = null;
+
+/** The first call builds the templates, which takes longer than recognizing a stroke. */
+export function getGlyphTemplates() {
+    templates ??= buildTemplates();
+    return templates;
 }

@@ -1,5 +1,5 @@
 import { findAlignment, getWarpedDistance, rotateSamples } from './compareStrokes';
-import { buildTemplates } from './glyphTemplates';
+import { getGlyphTemplates } from './glyphTemplates';
 import { getPathLength, sampleStroke } from './sampleStroke';
 import { getDistance } from '../geometry';
 
@@ -9,8 +9,6 @@ const MAX_STRAIGHTNESS = 0.92;
 const MIN_SIMILARITY = 0.6;
 const MAX_CANDIDATE_COUNT = 48;
 const MAX_DISTANCE = 0.34;
-
-let templates = null;
 
 function isGlyphCandidate(points) {
     const pathLength = getPathLength(points);
@@ -28,7 +26,7 @@ function sampleOrientations(points) {
 function findCandidates(points) {
     const candidates = [];
     for (const samples of sampleOrientations(points)) {
-        for (const template of templates) {
+        for (const template of getGlyphTemplates()) {
             const { angle, similarity } = findAlignment(samples, template.samples);
             if (similarity > MIN_SIMILARITY) candidates.push({ samples, template, angle, similarity });
         }
@@ -43,7 +41,6 @@ function findCandidates(points) {
  */
 export function recognizeGlyph(points) {
     if (!isGlyphCandidate(points)) return null;
-    templates ??= buildTemplates();
 
     let nearestGlyph = null;
     let nearestDistance = MAX_DISTANCE;
