@@ -9,12 +9,12 @@ function createSlicer(signal) {
     return { yieldTimes, createSteps, ...createTimeSlicer({ clock, eventLoop }, signal) };
 }
 
-it('yields to events after every 12 ms of steps', async () => {
+it('yields to events after every 8 ms of steps', async () => {
     const { runSteps, createSteps, yieldTimes } = createSlicer();
 
     await runSteps(createSteps(40));
 
-    expect(yieldTimes).toEqual([12, 24, 36]);
+    expect(yieldTimes).toEqual([8, 16, 24, 32, 40]);
 });
 
 it('stops at the next yield once the signal is aborted', async () => {
