@@ -1,6 +1,6 @@
 import { useImperativeHandle, useRef, useState } from 'react';
 
-import { clamp } from 'Domain/Gestures/geometry';
+import { clampValue } from 'Utils/clampValue';
 
 /** A card in the guide then has more pixels than the widest print has dots. */
 const MAX_PHOTO_SIDE_PX = 1920;
@@ -77,7 +77,7 @@ export function createCameraAdapter(loadLibrary) {
                 // Android's default SurfaceView ignores rounded corners and page transitions.
                 implementationMode='compatible'
                 // Android rejects a zoom request while the camera is closed, and reports an unknown maxZoom as 0.
-                zoom={isRunning ? clamp(device.maxZoom, 1, ZOOM_FACTOR) : undefined}
+                zoom={isRunning ? clampValue(device.maxZoom, 1, ZOOM_FACTOR) : undefined}
                 enableNativeTapToFocusGesture={device.supportsFocusMetering}
                 onStarted={() => reportRunning(true)}
                 onStopped={() => reportRunning(false)}

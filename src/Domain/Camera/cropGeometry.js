@@ -1,5 +1,5 @@
 import { CARD_ASPECT_RATIO } from 'Constants/cards';
-import { clamp } from 'Domain/Gestures/geometry';
+import { clampValue } from 'Utils/clampValue';
 
 /**
  * @typedef {{ width: number, height: number }} Size
@@ -69,8 +69,8 @@ export function getCropRect(crop, photoRect) {
 export function moveCrop(crop, offset) {
     return {
         ...crop,
-        x: clamp(crop.x + offset.x, 0, 1 - crop.width),
-        y: clamp(crop.y + offset.y, 0, 1 - crop.height)
+        x: clampValue(crop.x + offset.x, 0, 1 - crop.width),
+        y: clampValue(crop.y + offset.y, 0, 1 - crop.height)
     };
 }
 
@@ -78,10 +78,10 @@ function resizeRange(start, length, distance, { movesStart, movesEnd }) {
     const end = start + length;
     const minLength = Math.min(length, MIN_CROP_FRACTION);
     if (movesStart) {
-        const nextStart = clamp(start + distance, 0, end - minLength);
+        const nextStart = clampValue(start + distance, 0, end - minLength);
         return [nextStart, end - nextStart];
     }
-    return [start, movesEnd ? clamp(length + distance, minLength, 1 - start) : length];
+    return [start, movesEnd ? clampValue(length + distance, minLength, 1 - start) : length];
 }
 
 /**

@@ -1,13 +1,11 @@
+import { clampValue } from 'Utils/clampValue';
+
 /**
  * @typedef {{ x: number, y: number }} Point In dp, with y pointing down.
  * @typedef {{ x: number, y: number, width: number, height: number }} Box A rectangle, positioned by its center.
  * @typedef {Box & { rotation: 0 | 90 | 180 | 270 }} Frame A box that is rotated clockwise about its center.
  *     Its local coordinates start at the top left corner as its player sees it.
  */
-
-export function clamp(value, min, max) {
-    return Math.max(min, Math.min(value, max));
-}
 
 export function getOffset(start, end) {
     return { x: end.x - start.x, y: end.y - start.y };
@@ -60,8 +58,8 @@ export function isInsideBox(box, point, minSize = 0) {
 
 export function intersectsCircle(box, circle) {
     const nearestPoint = {
-        x: clamp(circle.x, box.x - box.width / 2, box.x + box.width / 2),
-        y: clamp(circle.y, box.y - box.height / 2, box.y + box.height / 2)
+        x: clampValue(circle.x, box.x - box.width / 2, box.x + box.width / 2),
+        y: clampValue(circle.y, box.y - box.height / 2, box.y + box.height / 2)
     };
     return getDistance(nearestPoint, circle) < circle.radius;
 }

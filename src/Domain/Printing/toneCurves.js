@@ -1,7 +1,9 @@
+import { clampValue } from 'Utils/clampValue';
+
 /** Luminance at or below `blackPoint` prints solid, and at or above `whitePoint` leaves the paper blank. */
 function createToneCurve({ blackPoint, whitePoint, exponent }) {
     return Array.from({ length: 256 }, (_, luminance) => {
-        const level = Math.min(1, Math.max(0, (luminance - blackPoint) / (whitePoint - blackPoint)));
+        const level = clampValue((luminance - blackPoint) / (whitePoint - blackPoint), 0, 1);
         return Math.round(255 * level ** exponent);
     });
 }

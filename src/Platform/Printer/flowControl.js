@@ -1,4 +1,5 @@
 import { parsePhomemoReplies } from 'Domain/Printing/replies';
+import { clampValue } from 'Utils/clampValue';
 import { raceTimeout, waitForDuration } from 'Utils/time';
 
 /**
@@ -19,7 +20,7 @@ function createTimedFlowControl({ chunkLength, intervalMs }, maxChunkLength, clo
 
     async function reserveChunk() {
         const now = clock.getTime();
-        const delayMs = Math.max(-intervalMs, Math.min(nextWriteTime - now, intervalMs));
+        const delayMs = clampValue(nextWriteTime - now, -intervalMs, intervalMs);
         nextWriteTime = now + delayMs + (intervalMs * length) / chunkLength;
         if (delayMs > 0) await waitForDuration(clock, delayMs);
         return length;

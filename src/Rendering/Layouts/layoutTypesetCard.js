@@ -2,6 +2,7 @@ import { layoutArtWindow, layoutTypeIcon } from './artBlocks';
 import { layoutFooter, layoutRules, layoutTitle, layoutTypeLine } from './faceBlocks';
 import { addFrame, createPiece, getFrameSize } from './frame';
 import { createRule, createSpacer, padBlock, stackBlocks, sumHeights } from './shapes';
+import { clampValue } from 'Utils/clampValue';
 import { i18n } from 'Utils/i18n';
 
 /** Rules text sizes in order of preference. A roll grows instead of using the sizes below 24. */
@@ -49,7 +50,7 @@ function layoutPages({ format, fontSet }, sheet, image, rulesSize) {
     const freeHeight = height - sumHeights([title, ...body, footer]);
 
     const minArtHeight = width * (format.cut ? ART_HEIGHT.min : ART_HEIGHT.preferred);
-    const artHeight = Math.round(Math.max(minArtHeight, Math.min(freeHeight, width * ART_HEIGHT.max)));
+    const artHeight = Math.round(clampValue(freeHeight, minArtHeight, width * ART_HEIGHT.max));
     let art = createSpacer(0);
     if (image) art = layoutArtWindow(image, width, artHeight);
     else if (sheet.hasTypeIcon) art = layoutTypeIcon(fontSet, faces[0].typeLine, width, artHeight);

@@ -1,4 +1,5 @@
 import { CARD_ASPECT_RATIO } from 'Constants/cards';
+import { clampValue } from 'Utils/clampValue';
 
 export const STORY_SIZE = { width: 1080, height: 1920 };
 
@@ -24,9 +25,7 @@ const CREDIT_HEIGHT = 3.2;
 /** @typedef {{ x: number, y: number, width: number, height: number, tiltDegrees: number, creditSize: number }} CardSlot */
 
 function measureGrid(cardCount, width) {
-    const creditSize = Math.round(
-        Math.min(CREDIT_SIZE_RANGE.max, Math.max(CREDIT_SIZE_RANGE.min, width * CREDIT_SIZE))
-    );
+    const creditSize = Math.round(clampValue(width * CREDIT_SIZE, CREDIT_SIZE_RANGE.min, CREDIT_SIZE_RANGE.max));
     const height = width / CARD_ASPECT_RATIO;
     const columnStride = width * (1 + COLUMN_GAP);
     const maxColumnCount = Math.floor((CARD_AREA.width + width * COLUMN_GAP) / columnStride);

@@ -1,5 +1,6 @@
 import { computeStripLayout } from './stripLayout';
-import { clamp, intersectsCircle, intersectsFrame, rotateSize, toLocalPoint } from '../geometry';
+import { intersectsCircle, intersectsFrame, rotateSize, toLocalPoint } from '../geometry';
+import { clampValue } from 'Utils/clampValue';
 
 /**
  * @typedef {object} SeatLayout A Frame with these further properties.
@@ -84,7 +85,7 @@ function computeSeatFrames({ width, height }, playerCount) {
 
 function computeDialLayout({ width, height }, barY) {
     const fittedRadius = Math.min(Math.min(width, height) / 6, Math.max(width, height) / 12);
-    const radius = Math.round(clamp(fittedRadius, MIN_DIAL_RADIUS_DP, MAX_DIAL_RADIUS_DP));
+    const radius = Math.round(clampValue(fittedRadius, MIN_DIAL_RADIUS_DP, MAX_DIAL_RADIUS_DP));
     const microphoneRadius = Math.round(radius * MICROPHONE_RADIUS_RATIO);
     return { x: width / 2, y: barY, radius, microphoneRadius, touchRadius: microphoneRadius + TOUCH_TARGET_DP };
 }
@@ -92,7 +93,7 @@ function computeDialLayout({ width, height }, barY) {
 /** Chips and labels grow on a tablet, as far as its smallest seat allows. */
 function computeScale({ width, height }, frames) {
     const seatScales = frames.map((frame) => Math.sqrt(frame.width * frame.height) / UNSCALED_SEAT_SIDE_DP);
-    return clamp(Math.min(Math.min(width, height) / UNSCALED_BOARD_SIDE_DP, ...seatScales), 1, MAX_SCALE);
+    return clampValue(Math.min(Math.min(width, height) / UNSCALED_BOARD_SIDE_DP, ...seatScales), 1, MAX_SCALE);
 }
 
 function listCoveringSeatIndexes(frame, seats) {

@@ -1,6 +1,7 @@
 import { CAPTION_HEIGHT_DP, computeChipLayout, isNarrowSeat, SEAT_PADDING_DP } from './chipLayout';
-import { clamp, intersectsCircle } from '../geometry';
+import { intersectsCircle } from '../geometry';
 import { listActiveStats } from 'Domain/Game/stats';
+import { clampValue } from 'Utils/clampValue';
 
 /** The size of a tabular digit in the numeral font, as a fraction of the font size. */
 const DIGIT_WIDTH_EM = 0.53;
@@ -67,14 +68,14 @@ function computeDeltaBox({ width, scale }, lifeBox, dial) {
         const side = dial.x > width ? -1 : 1;
         return { ...box, x: dial.x + side * (dial.radius + box.width / 2) };
     }
-    const fontSize = clamp(lifeBox.fontSize * 0.3, minFontSize, fittedFontSize);
+    const fontSize = clampValue(lifeBox.fontSize * 0.3, minFontSize, fittedFontSize);
     const box = createTextBox(lifeBox, fontSize, DELTA_CHARACTER_COUNT);
     return { ...box, x: left + box.width / 2, isAboveLife: false };
 }
 
 function computeSignBoxes({ height, scale }, lifeBox, dial) {
     const size = SIGN_SIZE_DP * scale;
-    const margin = clamp((height - lifeBox.height) / 4, size, 1.5 * size);
+    const margin = clampValue((height - lifeBox.height) / 4, size, 1.5 * size);
     const plusSign = { x: lifeBox.x, y: margin, width: size, height: size };
     return {
         plusSign: intersectsCircle(plusSign, dial) ? { ...plusSign, y: dial.y + dial.radius + size } : plusSign,
@@ -89,7 +90,7 @@ function computeCaptionSpan(seatLayout, lifeBox, chipsRight, margin) {
     const centeredWidth = 2 * Math.min(lifeBox.x - chipsRight, right - lifeBox.x);
     const minWidth = CAPTION_HEIGHT_DP * seatLayout.scale * CAPTION_ASPECT_RATIO;
     const width = Math.min(Math.max(centeredWidth, minWidth), right - chipsRight);
-    return { x: clamp(lifeBox.x, chipsRight + width / 2, right - width / 2), width };
+    return { x: clampValue(lifeBox.x, chipsRight + width / 2, right - width / 2), width };
 }
 
 /** The caption grows into the space below the total while its text fits. */
@@ -98,7 +99,7 @@ function computeCaptionBox(seatLayout, lifeBox, chipsRight) {
     const margin = (SEAT_PADDING_DP * scale) / 2;
     const { x, width } = computeCaptionSpan(seatLayout, lifeBox, chipsRight, margin);
     const freeHeight = isNarrowSeat(seatLayout) ? 0 : (seatLayout.height - lifeBox.height) / 2 - 3 * margin;
-    const maxHeight = clamp(freeHeight, CAPTION_HEIGHT_DP * scale, MAX_CAPTION_HEIGHT_DP * scale);
+    const maxHeight = clampValue(freeHeight, CAPTION_HEIGHT_DP * scale, MAX_CAPTION_HEIGHT_DP * scale);
     const height = Math.min(maxHeight, width / CAPTION_ASPECT_RATIO);
     return { x, y: seatLayout.height - margin - height / 2, width, height };
 }

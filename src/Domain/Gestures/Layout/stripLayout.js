@@ -1,4 +1,5 @@
-import { clamp, intersectsCircle, rotateSize, toBoardPoint } from '../geometry';
+import { intersectsCircle, rotateSize, toBoardPoint } from '../geometry';
+import { clampValue } from 'Utils/clampValue';
 
 /**
  * @typedef {object} StripLayout A Frame with these further properties, in its local coordinates.
@@ -26,15 +27,15 @@ function getDialOverlap({ width, height, dial, isMirrored }) {
 /** The strip fits beside the dial. On a small seat it covers the dial's corner, then extends outward. */
 function computeStripFrame(seat, boardSize) {
     const freeWidth = seat.width - getDialOverlap(seat);
-    const width = clamp(freeWidth, MIN_SIZE_DP.width * seat.scale, MAX_SIZE_DP.width * seat.scale);
-    const height = clamp(seat.height, MIN_SIZE_DP.height * seat.scale, MAX_SIZE_DP.height * seat.scale);
+    const width = clampValue(freeWidth, MIN_SIZE_DP.width * seat.scale, MAX_SIZE_DP.width * seat.scale);
+    const height = clampValue(seat.height, MIN_SIZE_DP.height * seat.scale, MAX_SIZE_DP.height * seat.scale);
 
     const offsetX = Math.min(Math.max(freeWidth, width) / 2, seat.width - width / 2);
     const center = toBoardPoint(seat, { x: seat.isMirrored ? seat.width - offsetX : offsetX, y: seat.height / 2 });
     const extent = rotateSize({ width, height }, seat.rotation);
     return {
-        x: clamp(center.x, extent.width / 2, boardSize.width - extent.width / 2),
-        y: clamp(center.y, extent.height / 2, boardSize.height - extent.height / 2),
+        x: clampValue(center.x, extent.width / 2, boardSize.width - extent.width / 2),
+        y: clampValue(center.y, extent.height / 2, boardSize.height - extent.height / 2),
         width,
         height,
         rotation: seat.rotation

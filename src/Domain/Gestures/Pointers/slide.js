@@ -1,10 +1,11 @@
 import { extendPath, matchGlyphInDrag } from './strokePath';
 import { trackLane } from './trackLane';
-import { clamp, getDistance, getOffset, isInsideBox, rotateVector, toLocalPoint } from '../geometry';
+import { getDistance, getOffset, isInsideBox, rotateVector, toLocalPoint } from '../geometry';
 import { findCellIndex, getFirstVisibleStep } from '../Layout/stripLayout';
 import { findStrip, getStripScale, removeStrip, selectPartner, updateStrip } from '../strips';
 import { PARTNERS } from 'Domain/Game/game';
 import { createStatEvent } from 'Domain/Game/stats';
+import { clampValue } from 'Utils/clampValue';
 
 export const SLIDE_STEP_DP = 20;
 
@@ -49,7 +50,7 @@ function trackAmount(pointer, { baseValue, stepSize, maxValue }, rotation) {
     const travel = rotateVector(getOffset(pointer.anchorPoint, pointer.point), -rotation).x;
     const hasStepped = Math.abs(travel - pointer.travelSteps * SLIDE_STEP_DP) > STEP_THRESHOLD_DP;
     const travelSteps = hasStepped ? Math.round(travel / SLIDE_STEP_DP) : pointer.travelSteps;
-    const amount = clamp(baseValue + (travelSteps + pointer.offsetSteps) * stepSize, 0, maxValue) - baseValue;
+    const amount = clampValue(baseValue + (travelSteps + pointer.offsetSteps) * stepSize, 0, maxValue) - baseValue;
     return { amount, travelSteps, offsetSteps: amount / stepSize - travelSteps };
 }
 

@@ -1,11 +1,12 @@
 import { createSlide } from './slide';
 import { extendPath, isStraightPath, matchGlyph, matchGlyphInDrag } from './strokePath';
 import { HOLD_DELAY_MS, tapControl } from './tap';
-import { clamp, getDepth, getDistance } from '../geometry';
+import { getDepth, getDistance } from '../geometry';
 import { MIN_GLYPH_LENGTH_DP } from '../Glyphs/recognizeGlyph';
 import { SEAT_GAP_DP } from '../Layout/boardLayout';
 import { addStrip, isStripHeld } from '../strips';
 import { createDamageStat } from 'Domain/Game/stats';
+import { clampValue } from 'Utils/clampValue';
 
 const TARGET_DEPTH_DP = 24;
 const REST_TOLERANCE_DP = 6;
@@ -18,7 +19,7 @@ function findEnteredSeatIndex(layout, point) {
 
 /** A target is acquired at TARGET_DEPTH_DP, and kept up to its edge and past the edge of the board. */
 function findTargetIndex({ point, targetIndex }, layout) {
-    const boardPoint = { x: clamp(point.x, 0, layout.width), y: clamp(point.y, 0, layout.height) };
+    const boardPoint = { x: clampValue(point.x, 0, layout.width), y: clampValue(point.y, 0, layout.height) };
     const isOnTarget = targetIndex !== null && getDepth(layout.seats[targetIndex], boardPoint) >= -SEAT_GAP_DP;
     return isOnTarget ? targetIndex : findEnteredSeatIndex(layout, point);
 }

@@ -3,6 +3,7 @@ import { Keyboard, useWindowDimensions, View } from 'react-native';
 
 import styles, { COLUMN_GAP } from './style';
 import { useLayoutSize } from 'Interface/hooks/useLayoutSize';
+import { clampValue } from 'Utils/clampValue';
 import { sizes } from 'res/themes';
 
 const MIN_WIDE_GRID_WIDTH = 600;
@@ -10,7 +11,7 @@ const MIN_ITEM_WIDTHS = { small: { narrow: 92, wide: 132 }, large: { narrow: 140
 
 /** Items widen with the system's `fontScale`, so that their titles do not break inside a word. */
 function getColumnLayout(gridWidth, cardSize, fontScale) {
-    const widthScale = Math.min(Math.max(1, fontScale), sizes.maxFontScale);
+    const widthScale = clampValue(fontScale, 1, sizes.maxFontScale);
     const minItemWidth = widthScale * MIN_ITEM_WIDTHS[cardSize][gridWidth < MIN_WIDE_GRID_WIDTH ? 'narrow' : 'wide'];
     const rowWidth = gridWidth - 2 * sizes.pagePadding + COLUMN_GAP;
     const columnCount = Math.max(2, Math.floor(rowWidth / (minItemWidth + COLUMN_GAP)));

@@ -1,4 +1,5 @@
 import { CARD_ASPECT_RATIO } from 'Constants/cards';
+import { clampValue } from 'Utils/clampValue';
 
 export const NEIGHBOR_SCALE = 0.88;
 export const PAGER_PADDING = { top: 8, bottom: 22 };
@@ -15,7 +16,7 @@ const RESERVED_HEIGHT = 410;
 export function getPagerLayout({ width, height }) {
     const widthForHeight = (height - RESERVED_HEIGHT) * CARD_ASPECT_RATIO;
     const cardWidth = Math.round(
-        Math.max(MIN_CARD_WIDTH, Math.min(MAX_CARD_WIDTH, width * MAX_WIDTH_FRACTION, widthForHeight))
+        clampValue(Math.min(width * MAX_WIDTH_FRACTION, widthForHeight), MIN_CARD_WIDTH, MAX_CARD_WIDTH)
     );
     const cardHeight = cardWidth / CARD_ASPECT_RATIO;
     const stride = (cardWidth * (1 + NEIGHBOR_SCALE)) / 2 + CARD_GAP;
